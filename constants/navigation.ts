@@ -1,0 +1,6 @@
+import { colors } from './colors';
+
+export const stackScreenOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+} as const;

@@ -1,0 +1,7 @@
+const FIRST_DELAY_MS = 1_000;
+const MAX_DELAY_MS = 30_000;
+
+/** Returns the delay before the next attempt; `failureCount` is at least 1. */
+export function calculateBackoffMs(failureCount: number): number {
+  return Math.min(MAX_DELAY_MS, FIRST_DELAY_MS * 2 ** (failureCount - 1));
+}

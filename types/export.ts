@@ -1,0 +1,1 @@
+export type ExportServices = Record<never, never>;

@@ -1,0 +1,37 @@
+import type { OutboxItem, OutboxOperation } from '@/types/outbox';
+
+export type QueueName = OutboxOperation['queue'];
+
+export function isCreate({ operation }: OutboxItem): boolean {
+  return operation.queue === 'records' && operation.change.kind === 'create';
+}
+
+/**
+ * A record change needs the create of its record and of its parent. A photo or job needs
+ * everything that was queued earlier for its record.
+ */
+export function dependsOn(item: OutboxItem, other: OutboxItem): boolean {
+  if (other.sequence >= item.sequence || other.status === 'sent') return false;
+  const isSameRecord = other.recordPath === item.recordPath;
+  if (item.operation.queue !== 'records') return isSameRecord;
+  return isCreate(other) && (isSameRecord || other.recordPath === item.parentPath);
+}
+
+/** Returns the oldest pending item of `queue` that waits for no other item. */
+export function findNextItem(items: OutboxItem[], queue: QueueName): OutboxItem | undefined {
+  return items.find(
+    (item) =>
+      item.status === 'pending' &&
+      item.operation.queue === queue &&
+      !items.some((other) => dependsOn(item, other)),
+  );
+}
+
+/** Returns `item` and every item that cannot succeed without it. */
+export function collectDependents(items: OutboxItem[], item: OutboxItem): OutboxItem[] {
+  const collected = [item];
+  for (const candidate of items) {
+    if (collected.some((other) => dependsOn(candidate, other))) collected.push(candidate);
+  }
+  return collected;
+}

@@ -1,0 +1,5 @@
+import type { CallServices } from '@/types/calls';
+
+export function createCallServices(): CallServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ExportServices } from '@/types/export';
+
+export function createExportServices(): ExportServices {
+  return {};
+}

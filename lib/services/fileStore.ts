@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileArea, FileStore } from '@/types/media';
+
+/** Resolved on each use: iOS moves the app's container between installs, so no URI is stored. */
+function getDirectory(area: FileArea): Directory {
+  const directory =
+    area === 'outbox'
+      ? new Directory(Paths.document, 'outbox')
+      : new Directory(Paths.cache, 'media');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+export const deviceFileStore: FileStore = {
+  readBytes: (uri) => new File(uri).bytes(),
+
+  async writeFile(area, name, bytes) {
+    const file = new File(getDirectory(area), name);
+    file.write(bytes);
+    return file.uri;
+  },
+
+  async findFileUri(area, name) {
+    const file = new File(getDirectory(area), name);
+    return file.exists ? file.uri : null;
+  },
+
+  async deleteFile(area, name) {
+    const file = new File(getDirectory(area), name);
+    if (file.exists) file.delete();
+  },
+
+  async listFiles(area) {
+    return getDirectory(area)
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map(({ name, size, lastModified }) => ({ name, size, modifiedAt: lastModified ?? 0 }));
+  },
+
+  async clearArea(area) {
+    getDirectory(area).delete();
+  },
+};

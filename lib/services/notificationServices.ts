@@ -1,0 +1,5 @@
+import type { NotificationServices } from '@/types/notifications';
+
+export function createNotificationServices(): NotificationServices {
+  return {};
+}

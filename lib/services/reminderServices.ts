@@ -1,0 +1,5 @@
+import type { ReminderServices } from '@/types/reminders';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

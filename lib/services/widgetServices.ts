@@ -1,0 +1,5 @@
+import type { WidgetServices } from '@/types/widget';
+
+export function createWidgetServices(): WidgetServices {
+  return {};
+}

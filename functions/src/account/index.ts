@@ -1,0 +1,7 @@
+import type { Mailer } from '../services/mailer';
+import { acceptInvite, previewInvite } from './pairing';
+import { createProfile, onUserUpdated } from './profile';
+
+export function createAccountFunctions(_mailer: Mailer | null) {
+  return { createProfile, onUserUpdated, previewInvite, acceptInvite };
+}

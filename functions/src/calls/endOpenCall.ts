@@ -1,0 +1,1 @@
+export async function endOpenCall(_coupleId: string): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { PushSender } from '../shared/notifyPartner';
+
+export function createChatFunctions(_pushSender: PushSender) {
+  return {};
+}

@@ -1,0 +1,5 @@
+// ---- Meals
+
+match /couples/{coupleId}/meals/{id} {
+  allow read: if canRead(coupleId);
+}

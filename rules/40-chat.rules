@@ -1,0 +1,5 @@
+// ---- Chat
+
+match /couples/{coupleId}/messages/{id} {
+  allow read: if canRead(coupleId);
+}

@@ -1,0 +1,5 @@
+// ---- Calls
+
+match /couples/{coupleId}/calls/{id} {
+  allow read: if canRead(coupleId);
+}

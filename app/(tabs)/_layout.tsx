@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { CallObserver } from '@/components/calls/CallObserver';
+import { TabBar, TABS } from '@/components/navigation/TabBar';
+import { CoupleProvider } from '@/components/shared/CoupleProvider';
+import { StreakObserver } from '@/components/workouts/StreakObserver';
+
+export default function TabsLayout() {
+  return (
+    <CoupleProvider>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+      <CallObserver />
+      <StreakObserver />
+    </CoupleProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function AccountObserver() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChatTabBadge() {
+  return null;
+}

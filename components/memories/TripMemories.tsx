@@ -1,0 +1,5 @@
+import type { Trip } from '@/types/trips';
+
+export function TripMemories(_props: { trip: Trip }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MilestoneObserver() {
+  return null;
+}

@@ -1,0 +1,78 @@
+// Demo photos, drawn as 1280 × 960 SVG. Equal seeds give equal pictures.
+import { createRandom, type Random } from './random';
+
+const TABLE_COLORS = ['#6F4D3B', '#3E4C44', '#8EA3A8', '#B98A64', '#4A4560', '#A65B4B'];
+const FOOD_COLORS = [
+  '#9BC53D',
+  '#C93C3C',
+  '#E2643C',
+  '#5B9A45',
+  '#F0B040',
+  '#8A4B2A',
+  '#B8324F',
+  '#EBD9A7',
+  '#54509B',
+];
+
+/** Sky top, horizon, then three ridges from far to near. */
+const LANDSCAPE_PALETTES = [
+  ['#6E6299', '#F2A384', '#6B4A7E', '#45365F', '#292346'],
+  ['#F0B27A', '#FBE3B4', '#CE8A62', '#9C5A4E', '#5E3740'],
+  ['#9CC7DE', '#F0D8CC', '#86AEC8', '#5A8DB0', '#36688C'],
+  ['#74B6D8', '#E3F1E6', '#79AC9F', '#42857A', '#235753'],
+  ['#1F2752', '#5F5F9C', '#3A3B72', '#282A57', '#181A38'],
+  ['#E58FA8', '#FCE0C8', '#B9779B', '#7F5585', '#463560'],
+];
+
+function wrapSvg(content: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1280" height="960">${content}</svg>`;
+}
+
+function drawIngredient(random: Random, angle: number, color: string): string {
+  const [width, height] = random.getElement([
+    [40, 14],
+    [24, 22],
+    [32, 18],
+  ]);
+  return Array.from({ length: 22 }, () => {
+    const distance = random.getInteger(125, 255);
+    const rotation = angle + random.getInteger(-20, 20);
+    return `<ellipse transform="translate(610 480) rotate(${rotation}) translate(${distance}) rotate(${random.getInteger(-35, 35)})"
+      rx="${width}" ry="${height}" fill="${color}" stroke="#0002" stroke-width="2"/>`;
+  }).join('');
+}
+
+export function drawMeal(seed: number): string {
+  const random = createRandom(seed);
+  const ingredientCount = random.getInteger(4, 6);
+  const firstColorIndex = random.getInteger(0, FOOD_COLORS.length - 1);
+  const ingredients = Array.from({ length: ingredientCount }, (_, index) =>
+    drawIngredient(
+      random,
+      (index * 360) / ingredientCount,
+      FOOD_COLORS[(firstColorIndex + index) % FOOD_COLORS.length] ?? '',
+    ),
+  );
+  return wrapSvg(`
+    <rect width="1280" height="960" fill="${random.getElement(TABLE_COLORS)}"/>
+    <circle cx="634" cy="508" r="385" fill="#0004"/>
+    <circle cx="610" cy="480" r="385" fill="#F7F3EC"/>
+    <circle cx="610" cy="480" r="325" fill="${random.getElement(['#F1E8D6', '#E9C982', '#EFE3DA'])}"/>
+    ${ingredients.join('')}
+    <circle cx="610" cy="480" r="100" fill="#FFF"/><circle cx="610" cy="480" r="48" fill="#F5A623"/>
+    <path d="M1085 90l38 790M1140 90l18 790" stroke="#D9B380" stroke-width="18" stroke-linecap="round"/>`);
+}
+
+export function drawLandscape(seed: number): string {
+  const random = createRandom(seed);
+  const [skyColor, horizonColor, ...ridgeColors] = random.getElement(LANDSCAPE_PALETTES);
+  const ridges = ridgeColors.map((color, index) => {
+    const getY = (spread: number) => 500 + index * 140 + random.getInteger(-spread, spread);
+    return `<path fill="${color}" d="M0 ${getY(50)}C220 ${getY(150)} 420 ${getY(110)} 640 ${getY(40)}S1060 ${getY(130)} 1280 ${getY(70)}V960H0z"/>`;
+  });
+  return wrapSvg(`
+    <linearGradient id="sky" x2="0" y2="0.65"><stop stop-color="${skyColor}"/><stop offset="1" stop-color="${horizonColor}"/></linearGradient>
+    <rect width="1280" height="960" fill="url(#sky)"/>
+    <circle cx="${random.getInteger(330, 950)}" cy="${random.getInteger(230, 340)}" r="${random.getInteger(60, 85)}" fill="#FFF6DF"/>
+    ${ridges.join('')}`);
+}

@@ -7,14 +7,15 @@ match /users/{userId} {
       && user.timeZone is string && user.timeZone.matches('[A-Za-z0-9_+/:-]{1,64}')
       && user.notifyCheers is bool && user.notifyMessages is bool
       && user.notifyCalls is bool && user.notifyMilestones is bool
-      && user.mealAnalysisConsent in [null, true, false];
+      && user.mealAnalysisConsent in [null, true, false]
+      && user.get('needsReview', false) in [false, resource.data.get('needsReview', false)];
   }
 
   // A new account has no document yet, and has to be able to see that.
   allow get: if request.auth.uid == userId && (resource == null || isSignedIn());
   allow update: if request.auth.uid == userId && isSignedIn()
     && changesOnly([
-      'displayName', 'avatarPath', 'timeZone', 'mealAnalysisConsent',
+      'displayName', 'avatarPath', 'timeZone', 'mealAnalysisConsent', 'needsReview',
       'notifyCheers', 'notifyMessages', 'notifyCalls', 'notifyMilestones'
     ])
     && isValidProfile(request.resource.data);

@@ -25,6 +25,12 @@ export interface User extends StoredRecord, PublicProfile, Preferences {
   pushPlatform: 'ios' | 'android' | null;
   /** Sign-ins with an earlier `auth_time` (seconds since the epoch) are refused. */
   minimumAuthTime: number;
+  /** Unlinked couples that have not been purged. Absent before the first unlinking. */
+  archivedCoupleIds?: string[];
+  /** Set when a magic link revokes an unverified password, until the user has read why. */
+  needsReview?: boolean;
+  /** Set when deletion starts, so that an interrupted one is resumed. */
+  isBeingDeleted?: boolean;
   createdAt: Instant;
 }
 
@@ -36,6 +42,8 @@ export interface Couple extends StoredRecord {
   startDate: CalendarDate;
   status: 'active' | 'unlinked';
   purgeAt: Instant | null;
+  /** When the same two members last linked again. */
+  restoredAt?: Instant;
   createdAt: Instant;
 }
 
@@ -53,6 +61,20 @@ export interface CoupleScope {
 
 export interface InvitePreview {
   partnerName: string;
+  /** The start date of the archive that linking would restore. */
+  archivedStartDate: CalendarDate | null;
+}
+
+/** Only `redeemed` consumes the link. `otherAccount`: the caller is signed in as someone else. */
+export type MagicLinkResult =
+  | { status: 'redeemed'; customToken: string }
+  | { status: 'expired' | 'used' | 'otherAccount'; email: string }
+  | { status: 'unknown' };
+
+export interface SignInDetails {
+  isEmailVerified: boolean;
+  hasPassword: boolean;
+  signedInAt: Instant;
 }
 
 export interface AuthUser {
@@ -65,6 +87,11 @@ export interface AuthClient {
   observeUser(onChange: (user: AuthUser | null) => void): Unsubscribe;
   signIn(email: string, password: string): Promise<void>;
   signUp(email: string, password: string): Promise<void>;
+  signInWithToken(customToken: string): Promise<void>;
+  /** Renews the signed-in user's `auth_time`. */
+  reauthenticate(password: string): Promise<void>;
+  fetchSignInDetails(): Promise<SignInDetails>;
+  sendEmailVerification(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
 }

@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
+import type { Instant } from '@/types/records';
+
 import { isValidTimeZone } from './calendar';
-import { calendarDateSchema, createRequiredTextSchema } from './fieldSchemas';
+import { calendarDateSchema, createRequiredTextSchema, documentIdSchema } from './fieldSchemas';
 import { inviteCodeSchema } from './inviteCode';
 
 export const MAX_NAME_LENGTH = 30;
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAGIC_LINK_LIFETIME_MINUTES = 15;
+
+const RECENT_SIGN_IN_MS = 5 * 60_000;
+
+/** Deleting an account and changing its address need a recent sign-in. */
+export function isRecentSignIn(signedInAt: Instant, now: Instant): boolean {
+  return now - signedInAt <= RECENT_SIGN_IN_MS;
+}
 
 export const displayNameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter your name.');
 
@@ -36,3 +46,11 @@ export const createProfileSchema = z.object({
 export const previewInviteSchema = z.object({ inviteCode: inviteCodeSchema });
 
 export const acceptInviteSchema = previewInviteSchema.extend({ startDate: calendarDateSchema });
+
+export const emailInputSchema = z.object({ email: emailSchema });
+
+export const redeemMagicLinkSchema = z.object({ token: z.string() });
+
+export const coupleInputSchema = z.object({ coupleId: documentIdSchema });
+
+export const updateStartDateSchema = coupleInputSchema.extend({ startDate: calendarDateSchema });

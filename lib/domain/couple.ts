@@ -1,4 +1,11 @@
 import type { Couple, CoupleScope, Member, PublicProfile, User } from '@/types/account';
+import type { Instant } from '@/types/records';
+
+/** How long an unlinked couple's records are kept. */
+export const ARCHIVE_DAY_COUNT = 30;
+
+/** Replaces the ID of a member whose account has been deleted. */
+export const DELETED_MEMBER_ID = 'deleted';
 
 /** Stands in for the profile of a former partner whose account has been deleted. */
 const DELETED_PROFILE: PublicProfile = {
@@ -30,4 +37,13 @@ export function createCoupleScope(couple: Couple, user: User): CoupleScope {
 
 export function getMember({ me, partner }: CoupleScope, userId: string): Member {
   return userId === me.id ? me : partner;
+}
+
+export function calculatePurgeTime(unlinkedAt: Instant): Instant {
+  return unlinkedAt + ARCHIVE_DAY_COUNT * 86_400_000;
+}
+
+/** Whether `couple` is unlinked and can still be read and restored at `now`. */
+export function isOpenArchive(couple: Couple, now: Instant): boolean {
+  return couple.status === 'unlinked' && couple.purgeAt !== null && now < couple.purgeAt;
 }

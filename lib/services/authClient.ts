@@ -1,10 +1,14 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   type Auth,
+  type User,
 } from 'firebase/auth';
 
 import { sharedText } from '@/constants/text';
@@ -36,6 +40,13 @@ function throwBackendError(error: unknown): never {
 }
 
 export function createAuthClient(auth: Auth): AuthClient {
+  /** The app draws a cached account before Authentication has restored its user. */
+  async function runAsUser<T>(request: (user: User) => Promise<T>): Promise<T> {
+    await auth.authStateReady();
+    if (!auth.currentUser) throw new Error('auth.currentUser is null');
+    return request(auth.currentUser).catch(throwBackendError);
+  }
+
   return {
     observeUser: (onChange) =>
       onAuthStateChanged(auth, (user) =>
@@ -53,6 +64,28 @@ export function createAuthClient(auth: Auth): AuthClient {
       // Verification never blocks use, and Settings can send the email again.
       sendEmailVerification(user).catch(console.warn);
     },
+
+    async signInWithToken(customToken) {
+      await signInWithCustomToken(auth, customToken).catch(throwBackendError);
+    },
+
+    reauthenticate: (password) =>
+      runAsUser(async (user) => {
+        const credential = EmailAuthProvider.credential(user.email ?? '', password);
+        await reauthenticateWithCredential(user, credential);
+      }),
+
+    fetchSignInDetails: () =>
+      runAsUser(async (user) => {
+        await user.reload();
+        return {
+          isEmailVerified: user.emailVerified,
+          hasPassword: user.providerData.some(({ providerId }) => providerId === 'password'),
+          signedInAt: Number((await user.getIdTokenResult()).claims.auth_time) * 1000,
+        };
+      }),
+
+    sendEmailVerification: () => runAsUser(sendEmailVerification),
 
     async sendPasswordReset(email) {
       await sendPasswordResetEmail(auth, email).catch((error: unknown) => {

@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@/lib/domain/inviteCode';
+import type { User } from '@/types/account';
 
 import { getDocument } from '../shared/firestore';
 
@@ -18,4 +19,10 @@ export async function findUnusedInviteCode(transaction: Transaction): Promise<st
   ).join('');
   const { exists } = await transaction.get(getInviteCodeDocument(inviteCode));
   return exists ? findUnusedInviteCode(transaction) : inviteCode;
+}
+
+/** Only writes. The caller stores `newCode` on the user's document. */
+export function replaceInviteCode(transaction: Transaction, user: User, newCode: string): void {
+  transaction.delete(getInviteCodeDocument(user.inviteCode));
+  transaction.create(getInviteCodeDocument(newCode), { userId: user.id });
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
 import { acceptInviteSchema, previewInviteSchema } from '@/lib/domain/account';
-import { getDateInTimeZone } from '@/lib/domain/calendar';
-import { getPublicProfile } from '@/lib/domain/couple';
+import { getPublicProfile, isOpenArchive } from '@/lib/domain/couple';
 import { encodeFields } from '@/lib/domain/fieldCodec';
 import { getCouplePath, getUserPath } from '@/lib/domain/paths';
 import type { Couple, InvitePreview, User } from '@/types/account';
@@ -14,12 +13,16 @@ import type { CalendarDate, RecordFields } from '@/types/records';
 import { createRefusal, defineUserCallable } from '../shared/callable';
 import { getDocument, readRecord, runTransaction } from '../shared/firestore';
 import { consumeRateLimits, getClientAddress, refundRateLimits } from '../shared/rateLimit';
-import { findUnusedInviteCode, getInviteCodeDocument } from './inviteCodes';
+import { findUnusedInviteCode, getInviteCodeDocument, replaceInviteCode } from './inviteCodes';
+import { requirePastStartDate } from './startDate';
 
 /** Returns the caller and the owner of `inviteCode`, if the two can be linked. */
 async function readInvitePair(transaction: Transaction, userId: string, inviteCode: string) {
   const user = await readRecord<User>(getUserPath(userId), transaction);
   if (!user || user.coupleId) throw createRefusal('failed-precondition', "You're already linked.");
+  if (user.isBeingDeleted) {
+    throw createRefusal('failed-precondition', 'This account is being deleted.');
+  }
   if (user.inviteCode === inviteCode) {
     throw createRefusal('invalid-argument', "That's your own code. Enter your partner's instead.");
   }
@@ -27,10 +30,20 @@ async function readInvitePair(transaction: Transaction, userId: string, inviteCo
     await transaction.get(getInviteCodeDocument(inviteCode))
   ).get('userId');
   const owner = ownerId ? await readRecord<User>(getUserPath(ownerId), transaction) : null;
-  if (!owner || owner.coupleId) {
+  if (!owner || owner.coupleId || owner.isBeingDeleted) {
     throw createRefusal('not-found', "That code doesn't work. Check it with your partner.");
   }
   return { user, owner };
+}
+
+/** Returns the pair's earlier couple, if it can still be restored. */
+async function findSharedArchive(transaction: Transaction, user: User, owner: User) {
+  for (const coupleId of user.archivedCoupleIds ?? []) {
+    if (!owner.archivedCoupleIds?.includes(coupleId)) continue;
+    const couple = await readRecord<Couple>(getCouplePath(coupleId), transaction);
+    if (couple && isOpenArchive(couple, Date.now())) return couple;
+  }
+  return null;
 }
 
 /** Counts an attempt against the hourly limits only if `attempt` fails. */
@@ -57,7 +70,8 @@ async function pairUsers(
       newCode: await findUnusedInviteCode(transaction),
     })),
   );
-  const coupleId = randomUUID();
+  const archive = await findSharedArchive(transaction, user, owner);
+  const coupleId = archive?.id ?? randomUUID();
   const couple: RecordFields<Couple> = {
     memberA: owner.id,
     memberB: user.id,
@@ -66,13 +80,17 @@ async function pairUsers(
     startDate,
     status: 'active',
     purgeAt: null,
-    createdAt: Date.now(),
+    createdAt: archive?.createdAt ?? Date.now(),
+    ...(archive && { restoredAt: Date.now() }),
   };
-  transaction.create(getDocument(getCouplePath(coupleId)), encodeFields(couple));
+  transaction.set(getDocument(getCouplePath(coupleId)), encodeFields(couple));
   for (const { member, newCode } of members) {
-    transaction.delete(getInviteCodeDocument(member.inviteCode));
-    transaction.create(getInviteCodeDocument(newCode), { userId: member.id });
-    transaction.update(getDocument(member.documentPath), { coupleId, inviteCode: newCode });
+    replaceInviteCode(transaction, member, newCode);
+    transaction.update(getDocument(member.documentPath), {
+      coupleId,
+      inviteCode: newCode,
+      archivedCoupleIds: FieldValue.arrayRemove(coupleId),
+    });
   }
 }
 
@@ -82,7 +100,8 @@ export const previewInvite = defineUserCallable(
     limitWrongCodes(user, request, () =>
       runTransaction<InvitePreview>(async (transaction) => {
         const { owner } = await readInvitePair(transaction, user.id, inviteCode);
-        return { partnerName: owner.displayName };
+        const archive = await findSharedArchive(transaction, user, owner);
+        return { partnerName: owner.displayName, archivedStartDate: archive?.startDate ?? null };
       }),
     ),
 );
@@ -90,9 +109,7 @@ export const previewInvite = defineUserCallable(
 export const acceptInvite = defineUserCallable(
   acceptInviteSchema,
   ({ inviteCode, startDate }, caller) => {
-    if (startDate > getDateInTimeZone(Date.now(), caller.user.timeZone)) {
-      throw createRefusal('invalid-argument', "The start date can't be in the future.");
-    }
+    requirePastStartDate(startDate, caller.user);
     return limitWrongCodes(caller.user, caller.request, () =>
       runTransaction(async (transaction) => {
         const { user, owner } = await readInvitePair(transaction, caller.user.id, inviteCode);

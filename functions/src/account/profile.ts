@@ -1,4 +1,3 @@
-import { getAuth } from 'firebase-admin/auth';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -19,6 +18,7 @@ import {
   runTransaction,
 } from '../shared/firestore';
 import { deleteReplacedPhoto } from '../shared/media';
+import { findAuthUser } from './authUsers';
 import { findUnusedInviteCode, getInviteCodeDocument } from './inviteCodes';
 
 /** Creates the user's document and invite code, unless they exist. */
@@ -52,7 +52,7 @@ export function ensureProfile(
 export const createProfile = definePublicCallable(createProfileSchema, async (profile, request) => {
   const { uid } = requireAuth(request);
   // A deleted account's ID token stays valid for up to an hour.
-  const [authUser] = (await getAuth().getUsers([{ uid }])).users;
+  const authUser = await findAuthUser({ uid });
   if (!authUser?.email) throw createRefusal('permission-denied', 'This account no longer exists.');
   await ensureProfile(uid, { ...profile, email: authUser.email });
 });

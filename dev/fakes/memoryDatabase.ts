@@ -38,8 +38,9 @@ export function createMemoryDatabase() {
     function notify() {
       if (!listeners.has(notify)) return;
       if (getMode(path) === 'online') observer.onValue(read());
-      if (getMode(path) === 'refusing')
-        observer.onError(new Error(`Listener on "${path}" refused`));
+      if (getMode(path) !== 'refusing') return;
+      listeners.delete(notify);
+      observer.onError(new Error(`Listener on path "${path}" was refused`));
     }
     listeners.add(notify);
     void Promise.resolve().then(notify);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const workout = {
@@ -13,11 +14,6 @@ const workout = {
   performedOn: today,
   createdAt: 1,
 };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 test('an empty list invites the first workout', async () => {
   await renderApp('/workouts');

@@ -2,6 +2,7 @@ import { listRecordedPushes } from '@/dev/fakes/fakePushSender';
 import { seedRecords } from '@/dev/seed/records';
 import { createWorkoutFields } from '@/dev/seed/workouts';
 import { getCoupleCollection, readRecord } from '@/functions/src/shared/firestore';
+import { listDatesEndingOn } from '@/lib/domain/calendar';
 import { getStreakPath } from '@/lib/domain/paths';
 import { createPhotoFile } from '@/tests/support/photoFiles';
 
@@ -115,4 +116,61 @@ test("deleting a workout deletes its photo's bytes", async ({ openPhone, couple 
   await answerDialog(phone, 'Delete');
 
   await expect.poll(() => countDocuments(couple.coupleId, 'media')).toBe(0);
+});
+
+test('editing a workout updates the list', async ({ openPhone, couple }) => {
+  const phone = await openPhone(couple.first);
+  await logWorkout(phone);
+  await tapButton(phone, 'Mina: Run 32 min');
+  await tapButton(phone, 'Edit workout');
+
+  await getField(phone, 'Kilometers').fill('5,2');
+  await tapButton(phone, 'Save');
+  await tapButton(phone, 'Back');
+
+  await expect(phone.getByRole('button', { name: 'Mina: Run 32 min · 5.2 km' })).toBeVisible();
+});
+
+test("we did this together: the partner's workout prefills one's own", async ({
+  openPhone,
+  couple,
+}) => {
+  const { coupleId, first, second, today } = couple;
+  const ride = createWorkoutFields(coupleId, second.id, today, {
+    type: 'cycling',
+    durationMin: 58,
+    distanceKm: 21,
+  });
+  await seedRecords(coupleId, 'workouts', [ride]);
+  const phone = await openPhone(first);
+  await openTab(phone, 'workouts');
+
+  await tapButton(phone, 'We did this together');
+  await tapButton(phone, 'Save');
+
+  await expect(phone.getByRole('button', { name: 'Mina: Cycling 58 min · 21 km' })).toBeVisible();
+});
+
+test('scrolling loads older workouts with their cheers', async ({ openPhone, couple }) => {
+  const { coupleId, first, second, today } = couple;
+  const workouts = listDatesEndingOn(today, 60).map((date) =>
+    createWorkoutFields(coupleId, first.id, date),
+  );
+  const cheers = workouts.map(({ id, createdAt }, index) => ({
+    workoutId: id,
+    fromUserId: second.id,
+    emoji: null,
+    text: `Cheer ${index}`,
+    createdAt: createdAt + 1,
+  }));
+  await seedRecords(coupleId, 'workouts', workouts);
+  await seedRecords(coupleId, 'cheers', cheers);
+  const phone = await openPhone(first);
+  await openTab(phone, 'workouts');
+  await phone.getByText('Cheer 59').hover();
+
+  await expect(async () => {
+    await phone.mouse.wheel(0, 2_000);
+    await expect(phone.getByText('Cheer 0', { exact: true })).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
 });

@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { sharedText } from '@/constants/text';
+
+import { chooseSheetAction, pressButton } from './support/interactions';
+import { flushUpdates, renderApp, today } from './support/renderApp';
+
+async function saveWorkout() {
+  await pressButton('Add workout');
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '30');
+  await pressButton('Save');
+}
+
+async function saveRefusedWorkout() {
+  const services = await renderApp('/workouts');
+  const write = jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('Refused'));
+  await saveWorkout();
+  return { write };
+}
+
+test('a full disk keeps the form and says why', async () => {
+  await renderApp('/workouts');
+  await pressButton('Add workout');
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '30');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await pressButton('Save');
+  expect(screen.getByText(sharedText.localSaveFailed)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
+});
+
+test('a refused write is shown as not sent', async () => {
+  await saveRefusedWorkout();
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+test('retrying a refused write sends it', async () => {
+  const { write } = await saveRefusedWorkout();
+  await pressButton('Retry');
+  expect(write).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('Not sent')).toBeNull();
+});
+
+test('discarding a refused write removes its record', async () => {
+  await saveRefusedWorkout();
+  await pressButton('Discard');
+  expect(screen.getByText('Your streak starts here')).toBeOnTheScreen();
+});
+
+test('the list of unsent changes names a refused write', async () => {
+  await saveRefusedWorkout();
+  await pressButton("1 change couldn't be sent");
+  expect(screen.getByText('Run · 30 min')).toBeOnTheScreen();
+});
+
+test('a malformed document breaks only its own tab', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const malformedWorkout = { userId: 'me', type: 'run', performedOn: today, distanceKm: 'far' };
+  await renderApp('/workouts', { documents: { 'workouts/a': malformedWorkout } });
+  expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'home' }));
+  await flushUpdates();
+
+  expect(screen.getByText('D+482')).toBeOnTheScreen();
+});
+
+test('a denied camera offers Settings', async () => {
+  const { photoPicker, openSystemSettings } = await renderApp('/workout-form');
+  photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+  await pressButton('Add a photo');
+  await chooseSheetAction('Take a photo');
+  expect(openSystemSettings).toHaveBeenCalledTimes(1);
+});

@@ -46,5 +46,8 @@ module.exports = defineConfig([
     [...views, ...stores, ...outbox, ...firestore, ...firebaseSdk],
   ),
   restrictImports(['types/**'], [...views, '@/lib/*']),
-  restrictImports(['functions/**'], [...views, '@/constants/*', '@/lib/*', '!@/lib/domain']),
+  restrictImports(
+    ['functions/**'],
+    [...views, '@/constants/*', '!@/constants/palette.json', '@/lib/*', '!@/lib/domain'],
+  ),
 ]);

@@ -1,6 +1,6 @@
 /** User-facing text that more than one feature shows. */
 export const sharedText = {
-  offline: "You're offline. Changes are saved and will send later.",
+  offline: "You're offline. Changes will send later.",
   needsConnection: "We couldn't reach Twofold. Check your connection and try again.",
   unexpectedError: 'Something went wrong. Please try again.',
   changeRefused: "This change wasn't accepted. It's kept here, so you can retry or discard it.",

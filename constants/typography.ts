@@ -33,3 +33,10 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 1.5;
+
+/** Text that is large already grows less with the phone's text size. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  title: 1.15,
+  subtitle: 1.15,
+};

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { startApp } from '@/lib/startApp';
 
+import './browser/preview.css';
 import { createDevCallServices } from './services/callServices';
 import { createDevCoreServices } from './services/coreServices';
 import { createDevExportServices } from './services/exportServices';

@@ -23,7 +23,7 @@ export function HomeHeader() {
         <AppText variant="caption" color="textSecondary">
           {formatCalendarDate(today, 'EEEE, MMMM d')}
         </AppText>
-        <AppText role="heading" variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.15}>
+        <AppText role="heading" variant="subtitle" numberOfLines={3}>
           {greeting}, {me.displayName.toLowerCase()}
         </AppText>
         <PartnerLocalTime />

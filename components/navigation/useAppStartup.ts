@@ -1,8 +1,3 @@
-import { Inter_200ExtraLight } from '@expo-google-fonts/inter/200ExtraLight';
-import { Inter_300Light } from '@expo-google-fonts/inter/300Light';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -16,11 +11,11 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash screen until the fonts and the phone's stored data are loaded. */
 export function useAppStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts({
-    Inter_200ExtraLight,
-    Inter_300Light,
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
+    Inter_200ExtraLight: require('@/assets/fonts/Inter_200ExtraLight.ttf'),
+    Inter_300Light: require('@/assets/fonts/Inter_300Light.ttf'),
+    Inter_400Regular: require('@/assets/fonts/Inter_400Regular.ttf'),
+    Inter_500Medium: require('@/assets/fonts/Inter_500Medium.ttf'),
+    Inter_600SemiBold: require('@/assets/fonts/Inter_600SemiBold.ttf'),
     ...Ionicons.font,
   });
   const [areStoresLoaded, setAreStoresLoaded] = useState(false);

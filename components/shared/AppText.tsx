@@ -4,6 +4,7 @@ import { colors, type ColorName } from '@/constants/colors';
 import {
   fontFamilies,
   MAX_FONT_SCALE,
+  maxFontScales,
   textStyles,
   type FontWeightName,
   type TextVariant,
@@ -19,7 +20,7 @@ export function AppText({ variant = 'body', color, weight, style, ...props }: Ap
   const isNumeric = variant === 'display' || variant === 'statistic';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[
         textStyles[variant],
         { color: colors[color ?? (variant === 'label' ? 'textTertiary' : 'textPrimary')] },

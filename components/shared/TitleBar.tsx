@@ -26,7 +26,6 @@ export function TitleBar({ title, navigation, children }: TitleBarProps) {
           role="heading"
           variant={navigation ? 'subtitle' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.15}
           className="flex-1"
         >
           {title}

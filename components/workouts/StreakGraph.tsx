@@ -42,16 +42,13 @@ export function StreakGraph() {
 
   return (
     <Surface>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText
-          testID="streak-count"
-          variant="secondary"
-          color="textSecondary"
-          style={{ lineHeight: 44 }}
-        >
-          <AppText variant="title">{dayCount}</AppText>
-          {dayCount === 1 ? '  day in a row' : '  days in a row'}
-        </AppText>
+      <View className="flex-row items-center gap-2">
+        <View accessible testID="streak-count" className="flex-1 flex-row flex-wrap items-baseline">
+          <AppText variant="title">{dayCount} </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {dayCount === 1 ? 'day in a row' : 'days in a row'}
+          </AppText>
+        </View>
         <View>{summary.best > 0 && <Pill label={`Best ${summary.best}`} color="workouts" />}</View>
       </View>
       <View

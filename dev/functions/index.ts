@@ -1,3 +1,4 @@
+import { createMagicLinkPage } from '@/functions/src/account/magicLinkPage';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createSmtpMailer } from '@/functions/src/services/mailer';
 
@@ -9,7 +10,7 @@ import { ports } from '../scripts/environment';
 
 initializeAdminApp();
 
-module.exports = createFunctions({
+const functions = createFunctions({
   pushSender: fakePushSender,
   mailer: createSmtpMailer({
     smtpUrl: `smtp://127.0.0.1:${ports.smtp}`,
@@ -19,3 +20,8 @@ module.exports = createFunctions({
   mealAnalyzer: createFakeMealAnalyzer(),
   iceConfiguration: { stunUrls: [], turn: null },
 });
+
+// The emailed link opens the browser preview instead of twofold://.
+const openMagicLink = createMagicLinkPage(`http://localhost:${ports.app}/magic-link`);
+
+module.exports = { ...functions, openMagicLink };

@@ -1,7 +1,7 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
-import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
+import { getFirestore as getFirestoreLite, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import type { DatabaseClients } from '@/lib/firestore/database';
@@ -15,6 +15,8 @@ export function createFirebaseClients(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // Firestore Lite's warnings print whole requests, users' text included, to the device log.
+  setLogLevel('error');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -17,8 +17,10 @@ function scaleText(scale) {
     if (element.closest('[role=tablist], [aria-hidden=true]')) continue;
     element.dataset.baseSizes ??= [element.style.fontSize, element.style.lineHeight].join();
     const [fontSize, lineHeight] = element.dataset.baseSizes.split(',').map(parseFloat);
-    element.style.fontSize = `${fontSize * scale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+    // The limits of `maxFontScales`, which a browser ignores.
+    const limitedScale = fontSize > 36 ? 1 : Math.min(scale, fontSize >= 28 ? 1.15 : scale);
+    element.style.fontSize = `${fontSize * limitedScale}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * limitedScale}px`;
   }
 }
 

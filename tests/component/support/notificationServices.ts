@@ -1,3 +1,5 @@
+import { createFakeNotificationClient } from '@/dev/fakes/fakeNotificationClient';
+
 export function createTestNotificationServices() {
-  return {};
+  return { notificationClient: createFakeNotificationClient() };
 }

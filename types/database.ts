@@ -1,7 +1,7 @@
 import type { FieldValues, StoredRecord } from './records';
 
-export type QueryValue = string | number | boolean | null;
-export type QueryOperator = '==' | '<' | '<=' | '>' | '>=' | 'array-contains';
+export type QueryValue = string | number | boolean | null | string[];
+export type QueryOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 
 /** A bounded query as plain data, so that Firestore and the outbox overlay evaluate the same one. */
 export interface RecordQuery<T extends StoredRecord> {

@@ -15,6 +15,7 @@ const operators: Record<QueryOperator, (value: unknown, operand: QueryValue) => 
   '<=': (value, operand) => value !== null && compareValues(value, operand) <= 0,
   '>': (value, operand) => compareValues(value, operand) > 0,
   '>=': (value, operand) => compareValues(value, operand) >= 0,
+  in: (value, operand) => Array.isArray(operand) && operand.includes(value as string),
   'array-contains': (value, operand) => Array.isArray(value) && value.includes(operand),
 };
 

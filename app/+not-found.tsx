@@ -1,15 +1,7 @@
 import { Redirect } from 'expo-router';
 
-import { useAccountStatus } from '@/lib/stores/accountStore';
-
-const firstRoutes = {
-  linked: '/',
-  unlinked: '/pairing',
-  signedOut: '/sign-in',
-  needsProfile: '/welcome',
-  loading: '/welcome',
-};
+import { getFirstRoute } from '@/lib/stores/firstRoute';
 
 export default function NotFoundScreen() {
-  return <Redirect href={firstRoutes[useAccountStatus()]} />;
+  return <Redirect href={getFirstRoute()} />;
 }

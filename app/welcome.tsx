@@ -1,3 +1,4 @@
+import { AccountReview } from '@/components/account/AccountReview';
 import { AuthScreen } from '@/components/account/AuthScreen';
 import { ProfileSetup } from '@/components/account/ProfileSetup';
 import { ActionButton } from '@/components/shared/ActionButton';
@@ -5,10 +6,15 @@ import { ConnectionNotice } from '@/components/shared/ConnectionNotice';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { useAccountStatus } from '@/lib/stores/accountStore';
 import { signOut } from '@/lib/stores/authActions';
+import { useCurrentUser } from '@/lib/stores/profile';
 
-/** Between signing in and knowing the profile, or before there is one. */
+/** Between signing in and the journal: the profile is loading, missing or needs a review. */
 export default function WelcomeScreen() {
-  if (useAccountStatus() === 'needsProfile') return <ProfileSetup />;
+  const status = useAccountStatus();
+  const user = useCurrentUser();
+  if (status === 'needsProfile') return <ProfileSetup />;
+  // The review names the partner, so it waits for the couple.
+  if (user?.needsReview && status !== 'loading') return <AccountReview user={user} />;
   return (
     <AuthScreen
       title="welcome"

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AuthScreen } from '@/components/account/AuthScreen';
 import { EmailField, PasswordField } from '@/components/account/credentialFields';
@@ -16,6 +17,10 @@ export default function SignInScreen() {
     defaultValues: { email: '', password: '' },
   });
   const { submit, isSubmitting, submitError } = useSubmit(handleSubmit(signIn));
+
+  function openWithEmail(pathname: string) {
+    router.push({ pathname, params: { email: getValues('email') } });
+  }
 
   return (
     <AuthScreen
@@ -40,13 +45,19 @@ export default function SignInScreen() {
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} name="password" onSubmitEditing={() => submit()} />
-      <ActionButton
-        variant="text"
-        label="Forgot password"
-        onPress={() =>
-          router.push({ pathname: '/forgot-password', params: { email: getValues('email') } })
-        }
-      />
+      <View className="-mt-2 gap-2">
+        <ActionButton
+          variant="text"
+          label="Forgot password"
+          onPress={() => openWithEmail('/forgot-password')}
+        />
+        <ActionButton
+          variant="secondary"
+          icon="mail-outline"
+          label="Email me a link"
+          onPress={() => openWithEmail('/email-link')}
+        />
+      </View>
     </AuthScreen>
   );
 }

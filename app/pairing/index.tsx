@@ -12,6 +12,7 @@ import { FormBody } from '@/components/shared/form/FormBody';
 import { useSubmit } from '@/components/shared/form/useSubmit';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
 import { toOwnMember } from '@/lib/domain/couple';
 import { parseUserInput } from '@/lib/domain/fieldSchemas';
@@ -24,8 +25,11 @@ export default function PairingScreen() {
   const [typedCode, setTypedCode] = useState('');
   const { submit, isSubmitting, submitError } = useSubmit(async () => {
     const inviteCode = parseUserInput(inviteCodeSchema, extractInviteCode(typedCode));
-    const preview = await previewInvite(inviteCode);
-    router.push({ pathname: '/pairing/start-date', params: { inviteCode, ...preview } });
+    const { partnerName, archivedStartDate } = await previewInvite(inviteCode);
+    router.push({
+      pathname: '/pairing/start-date',
+      params: { inviteCode, partnerName, archivedStartDate: archivedStartDate ?? undefined },
+    });
   });
   if (!user) return null;
 
@@ -48,6 +52,13 @@ export default function PairingScreen() {
       </View>
       <FormBody footer={<ActionButton label="Continue" isBusy={isSubmitting} onPress={submit} />}>
         <ConnectionNotice />
+        {Boolean(user.archivedCoupleIds?.length) && (
+          <Notice
+            icon="archive-outline"
+            message="You're no longer linked. Your shared records are archived in Settings."
+            onPress={() => router.push('/settings')}
+          />
+        )}
         <View className="items-center">
           <View className="mb-3 flex-row">
             <Avatar member={toOwnMember(user)} size={84} />

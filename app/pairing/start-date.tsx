@@ -1,39 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
+import { StartDateFields, useStartDateForm } from '@/components/pairing/StartDateFields';
 import { ActionButton } from '@/components/shared/ActionButton';
-import { AppText } from '@/components/shared/AppText';
-import { AvatarPair } from '@/components/shared/Avatar';
-import { FormDateField } from '@/components/shared/form/DateField';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { useSubmit } from '@/components/shared/form/useSubmit';
-import { ErrorNotice } from '@/components/shared/Notice';
+import { ErrorNotice, Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
-import { Surface } from '@/components/shared/Surface';
 import { TitleBar } from '@/components/shared/TitleBar';
 import { toOwnMember } from '@/lib/domain/couple';
-import { calculateDayCount } from '@/lib/domain/dayCount';
-import { createPastDateSchema } from '@/lib/domain/fieldSchemas';
-import { useToday } from '@/lib/stores/clockStore';
 import { acceptInvite } from '@/lib/stores/pairingActions';
 import { useCurrentUser } from '@/lib/stores/profile';
 
 export default function StartDateScreen() {
-  const { inviteCode, partnerName = '' } = useLocalSearchParams<{
+  const {
+    inviteCode,
+    partnerName = '',
+    archivedStartDate,
+  } = useLocalSearchParams<{
     inviteCode: string;
     partnerName: string;
+    archivedStartDate?: string;
   }>();
   const user = useCurrentUser();
-  const today = useToday();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ startDate: createPastDateSchema(today) })),
-    defaultValues: { startDate: today },
-  });
-  const startDate = useWatch({ control, name: 'startDate' });
+  const form = useStartDateForm(archivedStartDate);
   const { submit, isSubmitting, submitError } = useSubmit(
-    handleSubmit((values) => acceptInvite(inviteCode, values.startDate)),
+    form.handleSubmit(({ startDate }) => acceptInvite(inviteCode, startDate)),
   );
   if (!user) return null;
   const me = toOwnMember(user);
@@ -49,23 +40,18 @@ export default function StartDateScreen() {
           </>
         }
       >
-        <Surface className="items-center gap-2 px-5 py-7">
-          <AvatarPair
-            me={me}
-            partner={{ ...me, displayName: partnerName, avatarPath: null, role: 'partner' }}
-            size={64}
+        {archivedStartDate ? (
+          <Notice
+            icon="archive-outline"
+            color="success"
+            message="You two were linked before. Linking brings your records back."
           />
-          <AppText variant="heading" className="mt-2 text-center">
-            You and {partnerName}
-          </AppText>
-          <AppText variant="display" maxFontSizeMultiplier={1}>
-            D+{calculateDayCount(startDate, today)}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary" className="text-center">
-            When did it all begin? That day is D+1.
-          </AppText>
-        </Surface>
-        <FormDateField control={control} name="startDate" label="Start date" latestDate={today} />
+        ) : null}
+        <StartDateFields
+          control={form.control}
+          me={me}
+          partner={{ ...me, displayName: partnerName, avatarPath: null, role: 'partner' }}
+        />
       </FormBody>
     </Screen>
   );

@@ -1,6 +1,8 @@
 import type { Couple, CoupleScope, Member, PublicProfile, User } from '@/types/account';
 import type { Instant } from '@/types/records';
 
+import { formatCalendarDate, toCalendarDate } from './calendar';
+
 /** How long an unlinked couple's records are kept. */
 export const ARCHIVE_DAY_COUNT = 30;
 
@@ -46,4 +48,9 @@ export function calculatePurgeTime(unlinkedAt: Instant): Instant {
 /** Whether `couple` is unlinked and can still be read and restored at `now`. */
 export function isOpenArchive(couple: Couple, now: Instant): boolean {
   return couple.status === 'unlinked' && couple.purgeAt !== null && now < couple.purgeAt;
+}
+
+/** Returns the purge date in this device's time zone, such as `Feb 9, 2027`. */
+export function formatPurgeDate({ purgeAt }: Couple): string {
+  return purgeAt === null ? '' : formatCalendarDate(toCalendarDate(purgeAt));
 }

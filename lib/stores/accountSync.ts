@@ -7,6 +7,7 @@ import type { AuthUser, Couple, User } from '@/types/account';
 import type { Unsubscribe } from '@/types/database';
 
 import { UNKNOWN_ACCOUNT, useAccountStore, type AccountState } from './accountStore';
+import { signOutDeletedAccount } from './authActions';
 import { useConnectionStore } from './connectionStore';
 import { clearLocalCache, readCachedValue, writeCachedValue } from './localCache';
 import { outbox } from './outboxStore';
@@ -26,6 +27,12 @@ export function refreshTimeZone(): void {
   if (user && user.timeZone !== timeZone) updateProfile({ timeZone }).catch(console.warn);
 }
 
+/** The outbox is kept: after an involuntary sign-out its items are sent on the next sign-in. */
+function clearCachedRecords(): void {
+  resetRecordLists();
+  Promise.all([clearLocalCache(), getServices().fileStore.clearArea('cache')]).catch(console.warn);
+}
+
 function observeCouple(coupleId: string): Unsubscribe {
   return subscribeWithRetry<Couple | null>(
     (observer) => getServices().database.observeDocument(getCouplePath(coupleId), observer),
@@ -39,7 +46,11 @@ function observeAccount(userId: string): Unsubscribe {
   let hasCheckedTimeZone = false;
 
   function handleUser(user: User | null) {
+    const previousUser = useAccountStore.getState().user;
+    if (previousUser && !user) return void signOutDeletedAccount().catch(console.warn);
     const coupleId = user?.coupleId ?? null;
+    // A former couple's records must not stay on the phone beyond their purge.
+    if (previousUser?.coupleId && previousUser.coupleId !== coupleId) clearCachedRecords();
     setAccount(coupleId ? { user } : { user, couple: null });
     if (coupleId !== observedCoupleId) {
       observedCoupleId = coupleId;
@@ -73,13 +84,6 @@ function observeAccount(userId: string): Unsubscribe {
   };
 }
 
-/** The outbox is kept: after an involuntary sign-out its items are sent on the next sign-in. */
-function clearLocalData(): void {
-  resetRecordLists();
-  useConnectionStore.setState({ isServerReachable: true });
-  Promise.all([clearLocalCache(), getServices().fileStore.clearArea('cache')]).catch(console.warn);
-}
-
 /** Shows the cached account at once; Authentication's start-up can wait a minute on a bad network. */
 export function startAccountSync(): Unsubscribe {
   useAccountStore.setState({ ...UNKNOWN_ACCOUNT, ...readCachedValue<AccountState>(CACHE_NAME) });
@@ -89,7 +93,8 @@ export function startAccountSync(): Unsubscribe {
     stopAccount?.();
     const previousUser = useAccountStore.getState().authUser;
     if (previousUser && previousUser.id !== authUser?.id) {
-      clearLocalData();
+      clearCachedRecords();
+      useConnectionStore.setState({ isServerReachable: true });
       useAccountStore.setState(UNKNOWN_ACCOUNT);
     }
     setAccount({ authUser });

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
-/** A screen that a link or notification opened has nothing behind it, and goes to Home. */
+import { getFirstRoute } from '@/lib/stores/firstRoute';
+
+/** A screen that a link or notification opened has nothing behind it, and goes to the first screen. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(getFirstRoute());
 }

@@ -35,6 +35,8 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // Native-only modules crash at import in a browser, so the dev entry requires them on demand.
+  { files: ['dev/services/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['index.ts', 'constants/**', 'lib/**', 'widgets/**'], []),
   restrictImports(['app/**'], [...firebaseSdk, ...firestore, ...outbox]),
   restrictImports(['components/**'], ['@/app/*', ...firebaseSdk, ...firestore, ...outbox]),

@@ -11,17 +11,19 @@ const SCREENSHOT_SIZES = [
 /** Rules about the structure of a web page, which a phone app does not have. */
 const WEB_ONLY_RULES = ['document-title', 'meta-viewport', 'scrollable-region-focusable'];
 
-/** Imitates the phone's text size setting. The tab bar's labels do not follow it. */
-function scaleText(scale) {
-  for (const element of document.querySelectorAll('[dir=auto][style*=font-size]')) {
-    if (element.closest('[role=tablist], [aria-hidden=true]')) continue;
-    element.dataset.baseSizes ??= [element.style.fontSize, element.style.lineHeight].join();
-    const [fontSize, lineHeight] = element.dataset.baseSizes.split(',').map(parseFloat);
-    // The limits of `maxFontScales`, which a browser ignores.
-    const limitedScale = fontSize > 36 ? 1 : Math.min(scale, fontSize >= 28 ? 1.15 : scale);
-    element.style.fontSize = `${fontSize * limitedScale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * limitedScale}px`;
-  }
+/** Imitates the phone's text size setting, with the limits of `maxFontScales`, in a style sheet. */
+function createTextScaleStyles(scale) {
+  const rules = [...document.querySelectorAll('[dir=auto][style*=font-size]')].map((element) => {
+    const fontSize = parseFloat(element.style.fontSize);
+    const isFixed = fontSize > 36 || element.closest('[role=tablist], [aria-hidden=true]');
+    if (isFixed) return '';
+    const factor = fontSize >= 28 ? Math.min(scale, 1.15) : scale;
+    return `[dir=auto][style='${element.getAttribute('style')}']:not([role=tablist] *, [aria-hidden=true] *) {
+      font-size: ${fontSize * factor}px !important;
+      line-height: calc(${element.style.lineHeight} * ${factor}) !important;
+    }`;
+  });
+  return `/* Scaled text */${rules.join('')}`;
 }
 
 function waitForAnimations(page) {
@@ -39,9 +41,12 @@ async function saveScreenshots(page, pathPrefix) {
   await page.waitForTimeout(1_000);
   for (const { suffix, width, height, textScale } of SCREENSHOT_SIZES) {
     await page.setViewportSize({ width, height });
-    await page.evaluate(scaleText, textScale);
-    await page.waitForTimeout(300);
+    await page.waitForTimeout(200);
+    const content = await page.evaluate(createTextScaleStyles, textScale);
+    const styleElement = await page.addStyleTag({ content });
+    await page.waitForTimeout(200);
     await page.screenshot({ path: `${pathPrefix}.${suffix}.png` });
+    await styleElement.evaluate((element) => element.remove());
   }
 }
 

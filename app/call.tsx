@@ -1,10 +1,14 @@
-import { Screen } from '@/components/shared/Screen';
-import { TitleBar } from '@/components/shared/TitleBar';
+import { Redirect, useNavigation } from 'expo-router';
+
+import { CallView } from '@/components/calls/CallView';
+import { CoupleProvider } from '@/components/shared/CoupleProvider';
 
 export default function CallScreen() {
+  // A link can open this route without the tabs, whose observer reopens it if a call is ringing.
+  if (!useNavigation().canGoBack()) return <Redirect href="/" />;
   return (
-    <Screen hue="partner">
-      <TitleBar title="call" />
-    </Screen>
+    <CoupleProvider>
+      <CallView />
+    </CoupleProvider>
   );
 }

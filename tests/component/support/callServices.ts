@@ -1,3 +1,10 @@
+import { createFakeCallAudio, createFakeCallEngine } from '@/dev/fakes/fakeCallEngine';
+import { FakeCallVideo } from '@/dev/fakes/FakeCallVideo';
+
 export function createTestCallServices() {
-  return {};
+  return {
+    callEngine: createFakeCallEngine(),
+    callAudio: createFakeCallAudio(),
+    CallVideo: FakeCallVideo,
+  };
 }

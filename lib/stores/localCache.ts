@@ -28,8 +28,11 @@ export function writeCachedValue(name: string, value: unknown): void {
   AsyncStorage.setItem(key, json).catch(console.warn);
 }
 
-export async function clearLocalCache(): Promise<void> {
-  const keys = [...jsonByKey.keys()];
-  jsonByKey.clear();
+/** With `coupleId`, clears only the values whose name or content mentions that couple. */
+export async function clearLocalCache(coupleId = ''): Promise<void> {
+  const keys = [...jsonByKey]
+    .filter(([key, json]) => key.includes(coupleId) || json.includes(coupleId))
+    .map(([key]) => key);
+  for (const key of keys) jsonByKey.delete(key);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

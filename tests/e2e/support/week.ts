@@ -1,0 +1,3 @@
+export function openWeek(page) {
+  return page.getByRole('button', { name: /^Our week/ }).click();
+}

@@ -1,3 +1,7 @@
+import { useMilestoneCelebration, useReminderSync } from '@/lib/stores/milestoneStore';
+
 export function MilestoneObserver() {
+  useMilestoneCelebration();
+  useReminderSync();
   return null;
 }

@@ -1,3 +1,3 @@
 export function createTestReminderServices() {
-  return {};
+  return { reminderScheduler: { replaceReminders: jest.fn(async () => undefined) } };
 }

@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSLocalNetworkUsageDescription:
+        'Twofold connects a call directly when you and your partner are on the same Wi-Fi.',
+    },
   },
   android: {
     package: applicationId,

@@ -1,3 +1,6 @@
+import { useWidgetSync } from '@/lib/stores/widgetStore';
+
 export function WidgetObserver() {
+  useWidgetSync();
   return null;
 }

@@ -1,3 +1,3 @@
 export function createTestWidgetServices() {
-  return {};
+  return { widgetPublisher: { publish: jest.fn(async () => undefined) } };
 }

@@ -1,3 +1,6 @@
+import { addTripPhoto, onTripPhotoDeleted } from './photos';
+import { deleteTrip, onTripWritten } from './trips';
+
 export function createTripFunctions() {
-  return {};
+  return { addTripPhoto, onTripPhotoDeleted, deleteTrip, onTripWritten };
 }

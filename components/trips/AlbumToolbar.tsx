@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionSheet } from '@/components/shared/ActionSheet';
+import { AppText } from '@/components/shared/AppText';
+import { confirmDeletion } from '@/components/shared/confirmDeletion';
+import { IconButton } from '@/components/shared/IconButton';
+import { navigateBack } from '@/components/shared/navigateBack';
+import { formatCount } from '@/lib/domain/text';
+import { findDeletionObstacle } from '@/lib/domain/trips';
+import { useCouple } from '@/lib/stores/coupleScope';
+import { showToast } from '@/lib/stores/feedbackStore';
+import type { Album } from '@/lib/stores/tripPhotoStore';
+import { deleteTrip } from '@/lib/stores/tripStore';
+import type { Trip } from '@/types/trips';
+
+import { openTripForm } from './tripNavigation';
+
+interface AlbumToolbarProps {
+  trip: Trip;
+  album: Album;
+  /** Whether the cover has scrolled away, so that the bar needs a background and the title. */
+  isOpaque: boolean;
+  onAddPhotos(): void;
+}
+
+export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolbarProps) {
+  const { me, partner } = useCouple();
+  const insets = useSafeAreaInsets();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const variant = isOpaque ? 'secondary' : 'overlay';
+
+  async function confirmTripDeletion() {
+    const obstacle = findDeletionObstacle(trip, me.id, {
+      displayName: partner.displayName,
+      hasPhotos: album.photos.some(({ uploaderId }) => uploaderId !== me.id),
+    });
+    if (obstacle) return showToast({ message: obstacle, tone: 'error' });
+    const photoSummary =
+      album.photoCount > 0 ? `, with ${formatCount(album.photoCount, 'photo')}` : '';
+    const dialog = {
+      title: 'Delete this trip?',
+      message: `It will be gone for both of you${photoSummary}. Places, meals and workouts stay.`,
+    };
+    if (await confirmDeletion(dialog, () => deleteTrip(trip))) navigateBack();
+  }
+
+  return (
+    <View
+      pointerEvents={isOpaque ? 'auto' : 'box-none'}
+      className={`absolute left-0 right-0 top-0 flex-row items-center justify-between gap-2.5 border-b px-6 pb-2.5 ${isOpaque ? 'border-borderDefault bg-background' : 'border-transparent'}`}
+      style={{ paddingTop: insets.top + 12 }}
+    >
+      <IconButton variant={variant} icon="chevron-back" label="Back" onPress={navigateBack} />
+      {isOpaque && (
+        <>
+          <AppText variant="heading" numberOfLines={1} className="flex-1">
+            {trip.title}
+          </AppText>
+          <IconButton variant="primary" icon="add" label="Add to album" onPress={onAddPhotos} />
+        </>
+      )}
+      <IconButton
+        variant={variant}
+        icon="ellipsis-horizontal"
+        label="Trip options"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={trip.title}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            icon: 'create-outline',
+            label: 'Edit trip',
+            onPress: () => openTripForm({ editId: trip.id }),
+          },
+          {
+            icon: 'trash-outline',
+            label: 'Delete trip',
+            isDestructive: true,
+            onPress: confirmTripDeletion,
+          },
+        ]}
+      />
+    </View>
+  );
+}

@@ -7,6 +7,7 @@ import type { CalendarDate } from '@/types/records';
 import type { Trip } from '@/types/trips';
 import type { Workout } from '@/types/workouts';
 
+import { describeMeal, mealTypeLabels } from './meals';
 import { formatCount } from './text';
 import { countTripDays, getTripDayNumber, isDuringTrip } from './trips';
 import { describeWorkout, formatDistance } from './workouts';
@@ -16,7 +17,6 @@ const LOOKBACK_YEAR_COUNT = 20;
 
 const getYear = (date: CalendarDate) => Number(date.slice(0, 4));
 const hasLeapDay = (year: number) => isExists(year, 1, 29);
-const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Returns today's date in each earlier year. In a common year, February 28 includes the 29th. */
 export function listEarlierDates(today: CalendarDate): CalendarDate[] {
@@ -52,13 +52,14 @@ function createPlaceMemories({ visits, placeNames }: MemorySources): Memory[] {
 }
 
 function createMealMemory(meal: Meal): Memory {
-  const dishNames = (meal.correction ?? meal.analysis)?.dishes.join(', ');
+  const title = describeMeal(meal);
+  const typeLabel = mealTypeLabels[meal.mealType];
   return {
     kind: 'meal',
     id: meal.id,
     date: meal.eatenOn,
-    title: capitalize(dishNames || meal.mealType),
-    detail: dishNames ? capitalize(meal.mealType) : (meal.note ?? 'Meal'),
+    title,
+    detail: title === typeLabel ? (meal.note ?? 'Meal') : typeLabel,
     photoPath: meal.photoPath,
     authorIds: [meal.userId],
   };

@@ -26,7 +26,10 @@ export async function seedDemoMemories({ coupleId, first, second, today }: Seede
     [first, yearAgo, 'snack'],
   ] as const;
   const meals = mealPlans.map(([{ id }, date, mealType], index) =>
-    createMealFields(coupleId, id, date, { mealType, analysis: getSampleAnalysis(mealType, index) }),
+    createMealFields(coupleId, id, date, {
+      mealType,
+      analysis: getSampleAnalysis(mealType, index),
+    }),
   );
   // One member for each date, so that the seeded streak stays true.
   const workouts = [

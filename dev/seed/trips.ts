@@ -137,7 +137,11 @@ export async function seedTripHistory(couple: SeededCouple, dayCount: number): P
   const drawings = drawAlbum(1, 1);
   for (let daysAgo = 6; daysAgo < dayCount; daysAgo += 60) {
     const startDate = addCalendarDays(couple.today, -daysAgo);
-    await seedTrip(couple, { title: `Trip of ${startDate}`, startDate }, { photoCount: 6, drawings });
+    await seedTrip(
+      couple,
+      { title: `Trip of ${startDate}`, startDate },
+      { photoCount: 6, drawings },
+    );
   }
   await seedTrip(couple, { title: 'Next trip', startDate: addCalendarDays(couple.today, 23) });
 }

@@ -26,7 +26,11 @@ const DATES = { startDate: '2026-10-09', endDate: '2026-10-12' };
 
 async function countTripDocuments({ coupleId }) {
   const count = async (name) => (await getCoupleCollection(coupleId, name).select().get()).size;
-  return { trips: await count('trips'), photos: await count('tripPhotos'), media: await count('media') };
+  return {
+    trips: await count('trips'),
+    photos: await count('tripPhotos'),
+    media: await count('media'),
+  };
 }
 
 async function addPhotos(page, files) {
@@ -161,7 +165,10 @@ test("a date that crosses the partner's is held back until it is chosen again", 
   await fillTripForm(phone, { Title: 'Udo', 'End date': '2026-10-10' });
 
   await phone.getByRole('button', { name: /^Jun changed the dates too/ }).click();
-  expect(await readRecord(trip.documentPath)).toMatchObject({ title: 'Udo', endDate: '2026-10-12' });
+  expect(await readRecord(trip.documentPath)).toMatchObject({
+    title: 'Udo',
+    endDate: '2026-10-12',
+  });
   await fillTripForm(phone, { 'Start date': '2026-10-08' });
 
   await expect

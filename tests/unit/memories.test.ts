@@ -35,9 +35,9 @@ test("both partners' verifications of one visit are one memory", () => {
     { placeId: 'a', visitedOn: '2026-10-09', userId: 'mina', score: 5 },
     { placeId: 'a', visitedOn: '2026-10-09', userId: 'jun', score: 4 },
   ];
-  expect(createMemories({ ...noSources, visits, placeNames: { a: 'Noodle Alley' } })).toMatchObject([
-    { title: 'Noodle Alley', detail: 'Scored 5 and 4', authorIds: ['mina', 'jun'] },
-  ]);
+  expect(createMemories({ ...noSources, visits, placeNames: { a: 'Noodle Alley' } })).toMatchObject(
+    [{ title: 'Noodle Alley', detail: 'Scored 5 and 4', authorIds: ['mina', 'jun'] }],
+  );
 });
 
 test('a trip is remembered on a day in its middle', () => {

@@ -1,4 +1,15 @@
+import { GradeObserver } from '@/components/places/GradeObserver';
+import { ScreenStack } from '@/components/shared/ScreenStack';
+
 export { ScreenErrorBoundary as ErrorBoundary } from '@/components/shared/ScreenErrorBoundary';
-export { ScreenStack as default } from '@/components/shared/ScreenStack';
 
 export const unstable_settings = { anchor: 'index' };
+
+export default function PlacesLayout() {
+  return (
+    <>
+      <ScreenStack />
+      <GradeObserver />
+    </>
+  );
+}

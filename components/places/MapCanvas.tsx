@@ -45,14 +45,16 @@ function MeasuredMap({ size, ...props }: MapCanvasProps & { size: MapSize }) {
     width: Math.max(size.width - 2 * FIT_MARGIN, FIT_MARGIN),
     height: Math.max(size.height - 2 * FIT_MARGIN, FIT_MARGIN),
   };
-  const { lat, lng, zoom } = fitCamera(focus, fitSize);
-  const fittedCamera = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
+  const fittedCamera = fitCamera(focus, fitSize);
   const [initialCamera] = useState(fittedCamera);
   const [camera, setCamera] = useState(fittedCamera);
 
+  const { lat, lng, zoom } = fittedCamera;
+  const isMounted = useRef(false);
   useEffect(() => {
-    if (fittedCamera !== initialCamera) mapRef.current?.moveCamera(fittedCamera);
-  }, [fittedCamera, initialCamera]);
+    if (isMounted.current) mapRef.current?.moveCamera({ lat, lng, zoom });
+    isMounted.current = true;
+  }, [lat, lng, zoom]);
 
   // Quarter steps keep clusters steady during a pinch.
   const clusterZoom = Math.round(camera.zoom * 4) / 4;

@@ -36,14 +36,12 @@ export function listLatestVerifications(place: Place): PlaceVerification[] {
 /** Anticipates the grade fields that the server will write once `changes` have arrived. */
 function applyVerificationChanges(place: Place, changes: RecordChange[]): Place {
   const verifications = listLatestVerifications(place);
-  const relevantChanges = changes.filter(
-    ({ path }) =>
-      verifications.some(({ documentPath }) => documentPath === path) ||
-      changes.some(
-        (change) =>
-          change.path === path && change.kind === 'create' && change.fields.placeId === place.id,
-      ),
-  );
+  const verificationPaths = new Set(verifications.map(({ documentPath }) => documentPath));
+  for (const change of changes) {
+    if (change.kind === 'create' && change.fields.placeId === place.id)
+      verificationPaths.add(change.path);
+  }
+  const relevantChanges = changes.filter(({ path }) => verificationPaths.has(path));
   if (relevantChanges.length === 0) return place;
   return { ...place, ...summarizeVerifications(applyChanges(verifications, relevantChanges)) };
 }

@@ -1,3 +1,14 @@
 export function createTestExportServices() {
-  return {};
+  const fileNames = new Set();
+  return {
+    exportFiles: {
+      fileNames,
+      async createFile(name) {
+        fileNames.add(name);
+        return { write: async () => undefined, close: async () => undefined };
+      },
+      shareFile: jest.fn(async () => undefined),
+      deleteFiles: async () => fileNames.clear(),
+    },
+  };
 }

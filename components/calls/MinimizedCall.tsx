@@ -17,15 +17,14 @@ export function MinimizedCall() {
   const isMuted = useCallStore((state) => state.isMuted);
   const insets = useSafeAreaInsets();
 
-  useEffect(
-    () =>
-      useCallStore.subscribe(({ status, isIncoming }, previous) => {
-        if (status.phase !== 'ended' || previous.status.phase === 'ended') return;
-        const { title, detail } = describeEndedCall(status, isIncoming);
-        showToast(detail ? { title, message: detail } : { message: title });
-      }),
-    [],
-  );
+  useEffect(() => {
+    if (!isInProgress) return;
+    return useCallStore.subscribe(({ status, isIncoming }) => {
+      if (status.phase !== 'ended') return;
+      const { title, detail } = describeEndedCall(status, isIncoming);
+      showToast(detail ? { title, message: detail } : { message: title });
+    });
+  }, [isInProgress]);
 
   if (!isInProgress) return null;
   return (

@@ -1,11 +1,9 @@
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { syncLatestCall } from '@/lib/stores/callActions';
 import { useCallStore, useLatestCall } from '@/lib/stores/callStore';
 import { useCouple } from '@/lib/stores/coupleScope';
 
-import { MinimizedCall } from './MinimizedCall';
 import { useCallSounds } from './useCallSounds';
 
 /** Follows the couple's latest call under every screen. */
@@ -13,7 +11,6 @@ export function CallObserver() {
   const scope = useCouple();
   const { latestCall } = useLatestCall();
   const status = useCallStore((state) => state.status);
-  const isCallScreenOpen = usePathname() === '/call';
   useCallSounds();
 
   // `status` is a dependency because the record can arrive before this phone is ready for it.
@@ -21,5 +18,5 @@ export function CallObserver() {
     if (latestCall) syncLatestCall(scope, latestCall);
   }, [scope, latestCall, status]);
 
-  return isCallScreenOpen ? null : <MinimizedCall />;
+  return null;
 }

@@ -1,6 +1,6 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
@@ -11,37 +11,33 @@ import { showToast } from '@/lib/stores/feedbackStore';
 import { CallStatusText } from './CallStatusText';
 import { describeEndedCall } from './callText';
 
-/** Represents the call while its screen is closed: a way back to it, and a toast when it ends. */
+/** Represents the call while its screen is closed: a bar above the tabs, and a toast when it ends. */
 export function MinimizedCall() {
-  const isInProgress = useCallStore(({ status }) => isCallInProgress(status));
+  const isCallScreenOpen = usePathname() === '/call';
+  const isMinimized = useCallStore(({ status }) => isCallInProgress(status) && !isCallScreenOpen);
   const isMuted = useCallStore((state) => state.isMuted);
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!isInProgress) return;
+    if (!isMinimized) return;
     return useCallStore.subscribe(({ status, isIncoming }) => {
       if (status.phase !== 'ended') return;
       const { title, detail } = describeEndedCall(status, isIncoming);
       showToast(detail ? { title, message: detail } : { message: title });
     });
-  }, [isInProgress]);
+  }, [isMinimized]);
 
-  if (!isInProgress) return null;
+  if (!isMinimized) return null;
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-0 items-center"
-      style={{ top: insets.top }}
+    <Pressable
+      role="button"
+      onPress={openCallScreen}
+      className="min-h-11 flex-row items-center gap-2 bg-success px-6 py-1 active:opacity-70"
     >
-      <Pressable role="button" onPress={openCallScreen} className="min-h-11 pt-1 active:opacity-70">
-        <View className="flex-row items-center gap-1.5 rounded-full bg-success px-3 py-1">
-          <Icon name={isMuted ? 'mic-off' : 'videocam'} color="onAccent" size={14} />
-          <AppText variant="caption" weight="semiBold" color="onAccent">
-            Return to call
-          </AppText>
-          <CallStatusText variant="caption" color="onAccent" />
-        </View>
-      </Pressable>
-    </View>
+      <Icon name={isMuted ? 'mic-off' : 'videocam'} color="onAccent" size={18} />
+      <AppText variant="secondary" weight="semiBold" color="onAccent" className="grow">
+        Return to call
+      </AppText>
+      <CallStatusText variant="secondary" color="onAccent" numberOfLines={1} className="shrink" />
+    </Pressable>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
+import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { navigateBack } from '@/components/shared/navigateBack';
 import { PartnerLocalTime } from '@/components/shared/PartnerLocalTime';
@@ -32,12 +32,16 @@ function selectPartnerVideo({ status, remoteStream, isPartnerCameraOn }: CallSta
   return isConnected && isPartnerCameraOn ? remoteStream : null;
 }
 
-function PartnerNotice({ icon, text }: { icon: IconName; text: string }) {
+function PartnerNotice() {
+  const isMuted = useCallStore((state) => state.isPartnerMuted);
+  const isCameraOn = useCallStore((state) => state.isPartnerCameraOn);
+  if (!isMuted && isCameraOn) return null;
+  const mutedText = isCameraOn ? "They're muted" : "They're muted, camera off";
   return (
-    <View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-3 py-1.5">
-      <Icon name={icon} color="textSecondary" size={14} />
-      <AppText variant="caption" aria-live="polite">
-        {text}
+    <View className="mx-4 mb-3 flex-row items-center gap-1.5 self-center rounded-full bg-surfaceRaised px-3 py-1.5">
+      <Icon name={isMuted ? 'mic-off' : 'videocam-off'} color="textSecondary" size={14} />
+      <AppText variant="caption" aria-live="polite" className="shrink">
+        {isMuted ? mutedText : 'Their camera is off'}
       </AppText>
     </View>
   );
@@ -51,8 +55,6 @@ export function OngoingCall({ onHangUp }: { onHangUp(): void }) {
   const insets = useSafeAreaInsets();
   const isInCall = useCallStore(({ status }) => status.phase === 'inCall');
   const partnerVideo = useCallStore(selectPartnerVideo);
-  const isPartnerMuted = useCallStore((state) => state.isPartnerMuted);
-  const isPartnerCameraOn = useCallStore((state) => state.isPartnerCameraOn);
 
   return (
     <Screen hue="partner" edges={[]}>
@@ -89,14 +91,7 @@ export function OngoingCall({ onHangUp }: { onHangUp(): void }) {
               <PartnerLocalTime />
             </PartnerPortrait>
           )}
-          {isInCall && (
-            <View className="flex-row flex-wrap justify-center gap-2 px-4 pb-3">
-              {isPartnerMuted && <PartnerNotice icon="mic-off" text="They're muted" />}
-              {!isPartnerCameraOn && (
-                <PartnerNotice icon="videocam-off" text="Their camera is off" />
-              )}
-            </View>
-          )}
+          {isInCall && <PartnerNotice />}
           <SelfView />
         </View>
         <CallControls onHangUp={onHangUp} />

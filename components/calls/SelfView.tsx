@@ -49,7 +49,7 @@ export function SelfView() {
       {stream && (
         <GestureDetector gesture={dragGesture}>
           <Animated.View style={[{ width, height }, dragStyle]}>
-            <View className="flex-1 overflow-hidden rounded-card border border-textPrimary/20 bg-surfaceRaised">
+            <View className="flex-1 overflow-hidden rounded-card border-2 border-borderDefault bg-surfaceRaised">
               <CallVideo stream={stream} label="Your video" isMirrored={isMirrored} isOverlay />
             </View>
           </Animated.View>

@@ -2,13 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { HEARTBEAT_INTERVAL_MS } from '@/lib/domain/calls';
 
-import {
-  CALL_PATH,
-  createCallFields,
-  pressButton,
-  renderConnectedCall,
-  writeDocument,
-} from './support/calls';
+import { CALL_PATH, createCallFields, renderConnectedCall, writeDocument } from './support/calls';
+import { pressButton } from './support/interactions';
 import { COUPLE_ID, flushUpdates } from './support/renderApp';
 
 const OWN_SIGNAL_PATH = `${CALL_PATH}/signals/me`;

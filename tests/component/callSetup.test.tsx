@@ -7,11 +7,11 @@ import { BackendError } from '@/lib/domain/errors';
 import {
   CALL_PATH,
   createCallFields,
-  pressButton,
   renderCallApp,
   renderIncomingCall,
   writeDocument,
 } from './support/calls';
+import { pressButton } from './support/interactions';
 import { COUPLE_ID, flushUpdates, setOffline } from './support/renderApp';
 
 const expectEndReason = ({ callables }, reason) =>

@@ -140,6 +140,12 @@ describe('openMedia', () => {
     expect(releaseStream).toBeCalledWith(stream);
   });
 
+  test('refusing both permissions does not prompt again', async () => {
+    const getUserMedia = jest.fn().mockRejectedValue({ name: 'SecurityError' });
+    await createCallEngine({ getUserMedia }).openMedia({ includeCamera: true });
+    expect(getUserMedia).toBeCalledTimes(1);
+  });
+
   test('a failing camera leaves the microphone', async () => {
     async function getUserMedia({ video }) {
       if (video) throw new Error('NotReadableError');

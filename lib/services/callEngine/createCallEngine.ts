@@ -14,8 +14,10 @@ const VIDEO_CONSTRAINTS: VideoConstraints = {
 async function openStream(webRtc: WebRtc, includeCamera: boolean): Promise<WebRtcStream | null> {
   try {
     return await webRtc.getUserMedia({ audio: true, video: includeCamera && VIDEO_CONSTRAINTS });
-  } catch {
-    return includeCamera ? openStream(webRtc, false) : null;
+  } catch (error) {
+    // react-native-webrtc's error when every permission is refused. A retry would prompt again.
+    const isRefused = (error as Error).name === 'SecurityError';
+    return includeCamera && !isRefused ? openStream(webRtc, false) : null;
   }
 }
 

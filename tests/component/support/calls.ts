@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 
+import { pressButton } from './interactions';
 import { COUPLE_ID, flushUpdates, renderApp } from './renderApp';
 
 export const CALL_PATH = `couples/${COUPLE_ID}/calls/call`;
@@ -13,11 +14,6 @@ export function createCallFields(callerId) {
     startedAt: 1,
     endReason: null,
   };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 export async function writeDocument({ database }, path, fields) {

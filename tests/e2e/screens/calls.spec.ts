@@ -1,6 +1,12 @@
 import { seedCouple } from '@/dev/seed/accounts';
 
-import { connectPhones, dialPartner, expectVideoFrames, openBothPhones } from '../support/calls';
+import {
+  connectPhones,
+  dialPartner,
+  expectVideoFrames,
+  MEDIA_PERMISSIONS,
+  openBothPhones,
+} from '../support/calls';
 import { checkScreen } from '../support/checkScreen';
 import { expect, getVisibleText, tapButton, test } from '../support/fixtures';
 
@@ -31,7 +37,7 @@ test('screens of a connected call', async ({ openPhone }) => {
   await checkScreen(callee, 'call-video');
 
   await tapButton(caller, 'Stop video');
-  await expect(getVisibleText(callee, 'Their camera is off')).toBeVisible();
+  await expect(getVisibleText(callee, "They're muted, camera off")).toBeVisible();
   await checkScreen(callee, 'call-partner-camera-off');
   await tapButton(callee, 'Stop video');
   await checkScreen(caller, 'call-cameras-off');
@@ -43,6 +49,14 @@ test('screens of a connected call', async ({ openPhone }) => {
   await tapButton(caller, 'Hang up');
   await expect(getVisibleText(callee, /^Call ended · \d+:\d\d$/)).toBeVisible();
   await checkScreen(callee, 'call-ended');
+});
+
+test('screen of a call that could not be placed', async ({ openPhone, couple }) => {
+  const page = await openPhone(couple.first, MEDIA_PERMISSIONS);
+  await page.route('**/startCall', (route) => route.abort());
+  await dialPartner(page);
+  await expect(getVisibleText(page, "Couldn't connect")).toBeVisible();
+  await checkScreen(page, 'call-failed');
 });
 
 for (const [deniedDevice, grantedDevice] of [

@@ -1,0 +1,165 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { seedCouple, seedUser } from '@/dev/seed/accounts';
+import { seedRecords } from '@/dev/seed/records';
+import { purgeExpiredData } from '@/functions/src/account/dailyPurge';
+import { purgeCouple } from '@/functions/src/account/purge';
+import { unlinkCouple } from '@/functions/src/account/unlinking';
+import { getDocument } from '@/functions/src/shared/firestore';
+import { DAY_MS, enterInviteCode, readCouple, readUser } from '@/tests/support/accounts';
+import { connectAs } from '@/tests/support/clients';
+import { countRecords, seedCoupleHistory } from '@/tests/support/coupleHistory';
+import { findDocumentsContaining } from '@/tests/support/scanDatabase';
+import { waitUntil } from '@/tests/support/waitUntil';
+
+/** A couple with one message, unlinked `dayCount` days ago, and the first member's client. */
+async function seedArchive(dayCount) {
+  const couple = await seedCouple();
+  const message = { senderId: couple.first.id, kind: 'text', body: 'Hi', sentAt: Date.now() };
+  await seedRecords(couple.coupleId, 'messages', [message]);
+  await unlinkCouple(couple.coupleId, Date.now() - dayCount * DAY_MS);
+  return { ...couple, client: await connectAs(couple.first) };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('unlinking archives the couple for both members', async () => {
+  const { coupleId, first, second } = await seedCouple();
+  await (await connectAs(first)).call('unlinkPartner', { coupleId });
+  const couple = await readCouple(coupleId);
+  expect(couple.status).toBe('unlinked');
+  expect((couple.purgeAt - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
+  for (const member of [first, second]) {
+    expect(await readUser(member)).toMatchObject({ coupleId: null, archivedCoupleIds: [coupleId] });
+  }
+});
+
+test('an outsider cannot unlink a couple', async () => {
+  const { coupleId } = await seedCouple();
+  const client = await connectAs(await seedUser());
+  await expect(client.call('unlinkPartner', { coupleId })).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
+test('a delayed unlink request leaves a later partner linked', async () => {
+  const { coupleId, first, client } = await seedArchive(1);
+  await enterInviteCode(client, await seedUser());
+  await client.call('unlinkPartner', { coupleId });
+  expect((await readUser(first)).coupleId).not.toBeNull();
+});
+
+test('a later name stays hidden from the former partner', async () => {
+  const { coupleId, first, client } = await seedArchive(1);
+  await enterInviteCode(client, await seedUser());
+  const laterCoupleId = (await readUser(first)).coupleId;
+  await getDocument(`users/${first.id}`).update({ displayName: 'Renamed' });
+  await waitUntil(async () =>
+    expect((await readCouple(laterCoupleId)).profiles[first.id].displayName).toBe('Renamed'),
+  );
+  expect((await readCouple(coupleId)).profiles[first.id].displayName).toBe('Mina');
+});
+
+test("a former partner's code gives the old start date", async () => {
+  const { coupleId, second, client } = await seedArchive(1);
+  expect(await client.call('previewInvite', { inviteCode: second.inviteCode })).toMatchObject({
+    archivedStartDate: (await readCouple(coupleId)).startDate,
+  });
+});
+
+test('pairing again on day 29 restores the records', async () => {
+  const { coupleId, first, second, client } = await seedArchive(29);
+  await enterInviteCode(client, second);
+  expect(await readUser(first)).toMatchObject({ coupleId, archivedCoupleIds: [] });
+  expect(await readCouple(coupleId)).toMatchObject({ status: 'active', purgeAt: null });
+  expect(await countRecords(coupleId, 'messages')).toBe(1);
+});
+
+test('pairing again on day 31 starts an empty couple', async () => {
+  const { first, second, client } = await seedArchive(31);
+  await enterInviteCode(client, second);
+  expect(await countRecords((await readUser(first)).coupleId, 'messages')).toBe(0);
+});
+
+test('a new partner cannot read the earlier archive', async () => {
+  const { coupleId, client } = await seedArchive(1);
+  const newPartner = await seedUser();
+  await enterInviteCode(client, newPartner);
+  const query = { collectionPath: `couples/${coupleId}/messages`, limit: 1 };
+  await expect((await connectAs(newPartner)).fetchQuery(query)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
+test('returning after a link with someone else restores the first couple', async () => {
+  const { coupleId, first, second, client } = await seedArchive(10);
+  await enterInviteCode(client, await seedUser());
+  const laterCoupleId = (await readUser(first)).coupleId;
+  await client.call('unlinkPartner', { coupleId: laterCoupleId });
+  await enterInviteCode(client, second);
+  expect(await readUser(first)).toMatchObject({ coupleId, archivedCoupleIds: [laterCoupleId] });
+});
+
+test('the daily purge keeps an archive on day 29', async () => {
+  const { coupleId } = await seedArchive(29);
+  await purgeExpiredData();
+  expect(await countRecords(coupleId, 'messages')).toBe(1);
+});
+
+test('the daily purge on day 31 leaves no trace of the couple', async () => {
+  const couple = await seedCouple();
+  await seedCoupleHistory(couple);
+  await unlinkCouple(couple.coupleId, Date.now() - 31 * DAY_MS);
+  expect((await findDocumentsContaining(couple.coupleId)).length).toBeGreaterThan(30);
+  await purgeExpiredData();
+  expect(await findDocumentsContaining(couple.coupleId)).toEqual([]);
+});
+
+test('an interrupted purge is finished by the next one', async () => {
+  const { coupleId } = await seedArchive(31);
+  jest.spyOn(getFirestore(), 'recursiveDelete').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(purgeCouple(coupleId, Date.now())).rejects.toThrow('Interrupted');
+  await purgeExpiredData();
+  expect(await findDocumentsContaining(coupleId)).toEqual([]);
+});
+
+test('a couple whose purge has started is not restored, whatever the clock says', async () => {
+  const { coupleId, first, second, client } = await seedArchive(29);
+  jest.spyOn(getFirestore(), 'recursiveDelete').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(purgeCouple(coupleId, Date.now() + 2 * DAY_MS)).rejects.toThrow('Interrupted');
+  await enterInviteCode(client, second);
+  expect((await readUser(first)).coupleId).not.toBe(coupleId);
+});
+
+test('a purge leaves a restored couple alone', async () => {
+  const { coupleId, second, client } = await seedArchive(29);
+  await enterInviteCode(client, second);
+  await purgeCouple(coupleId, Date.now() + 2 * DAY_MS);
+  expect(await countRecords(coupleId, 'messages')).toBe(1);
+});
+
+test('a restore that races the purge gets all of the records or a new couple', async () => {
+  const { coupleId, first, second, client } = await seedArchive(29);
+  await Promise.all([
+    enterInviteCode(client, second),
+    purgeCouple(coupleId, Date.now() + 2 * DAY_MS),
+  ]);
+  const couple = await readCouple((await readUser(first)).coupleId);
+  expect(couple.status).toBe('active');
+  expect(await countRecords(coupleId, 'messages')).toBe(couple.id === coupleId ? 1 : 0);
+});
+
+test.each(['magicLinks', 'rateLimits', 'pushReceipts'])(
+  'the daily purge clears only expired %s',
+  async (name) => {
+    const [expired, current] = await Promise.all(
+      [-1, 1].map((dayCount) =>
+        getFirestore()
+          .collection(name)
+          .add({ expiresAt: new Date(Date.now() + dayCount * DAY_MS) }),
+      ),
+    );
+    await purgeExpiredData();
+    expect([(await expired.get()).exists, (await current.get()).exists]).toEqual([false, true]);
+  },
+);

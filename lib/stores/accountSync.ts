@@ -27,10 +27,15 @@ export function refreshTimeZone(): void {
   if (user && user.timeZone !== timeZone) updateProfile({ timeZone }).catch(console.warn);
 }
 
-/** The outbox is kept: after an involuntary sign-out its items are sent on the next sign-in. */
-function clearCachedRecords(): void {
+/**
+ * Clears everything, or only the values of `coupleId`. The outbox is kept: after an involuntary
+ * sign-out its items are sent on the next sign-in.
+ */
+function clearCachedRecords(coupleId?: string): void {
   resetRecordLists();
-  Promise.all([clearLocalCache(), getServices().fileStore.clearArea('cache')]).catch(console.warn);
+  Promise.all([clearLocalCache(coupleId), getServices().fileStore.clearArea('cache')]).catch(
+    console.warn,
+  );
 }
 
 function observeCouple(coupleId: string): Unsubscribe {
@@ -50,7 +55,9 @@ function observeAccount(userId: string): Unsubscribe {
     if (previousUser && !user) return void signOutDeletedAccount().catch(console.warn);
     const coupleId = user?.coupleId ?? null;
     // A former couple's records must not stay on the phone beyond their purge.
-    if (previousUser?.coupleId && previousUser.coupleId !== coupleId) clearCachedRecords();
+    if (previousUser?.coupleId && previousUser.coupleId !== coupleId) {
+      clearCachedRecords(previousUser.coupleId);
+    }
     setAccount(coupleId ? { user } : { user, couple: null });
     if (coupleId !== observedCoupleId) {
       observedCoupleId = coupleId;

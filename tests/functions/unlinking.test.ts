@@ -5,7 +5,7 @@ import { seedRecords } from '@/dev/seed/records';
 import { purgeExpiredData } from '@/functions/src/account/dailyPurge';
 import { purgeCouple } from '@/functions/src/account/purge';
 import { unlinkCouple } from '@/functions/src/account/unlinking';
-import { getDocument } from '@/functions/src/shared/firestore';
+import { getCoupleCollection, getDocument } from '@/functions/src/shared/firestore';
 import { DAY_MS, enterInviteCode, readCouple, readUser } from '@/tests/support/accounts';
 import { connectAs } from '@/tests/support/clients';
 import { countRecords, seedCoupleHistory } from '@/tests/support/coupleHistory';
@@ -32,6 +32,15 @@ test('unlinking archives the couple for both members', async () => {
   for (const member of [first, second]) {
     expect(await readUser(member)).toMatchObject({ coupleId: null, archivedCoupleIds: [coupleId] });
   }
+});
+
+test('unlinking ends a ringing call', async () => {
+  const { coupleId, first } = await seedCouple();
+  const client = await connectAs(first);
+  await client.call('startCall', { coupleId });
+  await client.call('unlinkPartner', { coupleId });
+  const [call] = (await getCoupleCollection(coupleId, 'calls').get()).docs;
+  expect(call.get('endedAt')).not.toBeNull();
 });
 
 test('an outsider cannot unlink a couple', async () => {

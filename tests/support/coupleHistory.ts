@@ -38,16 +38,16 @@ async function seedMemberRecords({ coupleId, today }, userId, partnerId) {
     'imagePath',
   );
   await seedRecord('presence', { id: userId });
-  const callId = await seedRecord('calls', {
+  const channelName = `${getRecordPath(coupleId, 'calls', userId)}/signals`;
+  await getDocument(`${channelName}/${userId}`).set({ isMuted: false });
+  await seedRecord('calls', {
+    id: userId,
     callerId: userId,
+    channelName,
     state: 'ended',
-    startedAt: Date.now(),
+    startedAt: 1,
+    endedAt: 2,
   });
-  await getCoupleCollection(coupleId, 'calls')
-    .doc(callId)
-    .collection('signals')
-    .doc(userId)
-    .set({});
   await seedRecord(
     'placeVerifications',
     { placeId: 'place', userId, score: 5, visitedOn: today },
@@ -58,12 +58,14 @@ async function seedMemberRecords({ coupleId, today }, userId, partnerId) {
 
 /** Gives each member one record of every kind, on a place and a trip that the first one created. */
 export async function seedCoupleHistory(couple) {
-  const { coupleId, first, second } = couple;
+  const { coupleId, first, second, today } = couple;
   const sharedFields = { coupleId, createdBy: first.id, createdAt: Date.now() };
   await seedRecords(coupleId, 'places', [
     { ...sharedFields, id: 'place', grade: 'none', gradedOn: null, latestVisits: {} },
   ]);
-  await seedRecords(coupleId, 'trips', [{ ...sharedFields, id: 'trip', coverPhotoId: null }]);
+  await seedRecords(coupleId, 'trips', [
+    { ...sharedFields, id: 'trip', startDate: today, endDate: today, coverPhotoId: null },
+  ]);
   await Promise.all([
     seedMemberRecords(couple, first.id, second.id),
     seedMemberRecords(couple, second.id, first.id),

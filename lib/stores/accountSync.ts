@@ -9,6 +9,7 @@ import type { Unsubscribe } from '@/types/database';
 import { UNKNOWN_ACCOUNT, useAccountStore, type AccountState } from './accountStore';
 import { signOutDeletedAccount } from './authActions';
 import { useConnectionStore } from './connectionStore';
+import { discardExport } from './exportStore';
 import { clearLocalCache, readCachedValue, writeCachedValue } from './localCache';
 import { outbox } from './outboxStore';
 import { getCurrentUser, updateProfile } from './profile';
@@ -101,6 +102,7 @@ export function startAccountSync(): Unsubscribe {
     const previousUser = useAccountStore.getState().authUser;
     if (previousUser && previousUser.id !== authUser?.id) {
       clearCachedRecords();
+      void discardExport();
       useConnectionStore.setState({ isServerReachable: true });
       useAccountStore.setState(UNKNOWN_ACCOUNT);
     }

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { CallObserver } from '@/components/calls/CallObserver';
+import { MinimizedCall } from '@/components/calls/MinimizedCall';
 import { TabBar, TABS } from '@/components/navigation/TabBar';
 import { CoupleProvider } from '@/components/shared/CoupleProvider';
 import { StreakObserver } from '@/components/workouts/StreakObserver';
@@ -8,7 +9,15 @@ import { StreakObserver } from '@/components/workouts/StreakObserver';
 export default function TabsLayout() {
   return (
     <CoupleProvider>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (
+          <>
+            <MinimizedCall />
+            <TabBar {...props} />
+          </>
+        )}
+      >
         {TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}

@@ -18,7 +18,7 @@ interface PhotoViewerProps {
   renderFooter?(index: number): ReactNode;
 }
 
-/** Full-screen photos with swipe, pinch and double-tap zoom. Render it to open it. */
+/** Full-screen photos with swipe, pinch and double-tap zoom; a tap hides the controls. Render it to open it. */
 export function PhotoViewer({
   photoPaths,
   initialIndex = 0,
@@ -26,6 +26,7 @@ export function PhotoViewer({
   renderFooter,
 }: PhotoViewerProps) {
   const [index, setIndex] = useState(initialIndex);
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
@@ -44,6 +45,7 @@ export function PhotoViewer({
           tapOnEdgeToItem
           keyExtractor={(path) => path}
           onIndexChange={setIndex}
+          onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
           onSwipe={(direction) => direction === 'down' && onClose()}
           renderItem={(path, itemIndex) => (
             <View style={{ width, height }}>
@@ -59,7 +61,7 @@ export function PhotoViewer({
         />
         <View
           pointerEvents="box-none"
-          className="absolute inset-0 justify-between px-6"
+          className={`absolute inset-0 justify-between px-6 ${areControlsVisible ? '' : 'hidden'}`}
           style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
         >
           <View pointerEvents="box-none" className="flex-row items-center justify-between">

@@ -64,6 +64,7 @@ export function createOutbox({ storage, createId, send, onRemove, onRefusal }: O
       const failedItem: OutboxItem = { ...item, status: 'failed', failureMessage };
       await saveItem(failedItem);
       onRefusal(failedItem);
+      wakeWorkers();
       return true;
     }
     await deleteFromStorage([item]);

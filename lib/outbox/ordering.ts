@@ -19,6 +19,8 @@ export function dependsOn(item: OutboxItem, other: OutboxItem): boolean {
 
 /** Returns the oldest pending item of `queue` that waits for no other item. */
 export function findNextItem(items: OutboxItem[], queue: QueueName): OutboxItem | undefined {
+  // A job yields to every record change, so withdrawing consent stops an analysis queued before it.
+  if (queue === 'jobs' && findNextItem(items, 'records')) return undefined;
   return items.find(
     (item) =>
       item.status === 'pending' &&

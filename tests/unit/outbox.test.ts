@@ -172,6 +172,12 @@ test('a job runs after its record and its photo', async () => {
   expect(delivered).toEqual(['create a', 'upload a', 'job a']);
 });
 
+test('a job waits for a record change that was queued after it', async () => {
+  const { enqueue, delivered } = await startOutbox({ respond: hangFor('update profile') });
+  await enqueue(createJob('a'), createChange('update', 'profile'));
+  expect(delivered).toEqual([]);
+});
+
 test("another user's items are not sent", async () => {
   const { outbox, delivered } = await startOutbox();
   await outbox.enqueue('someoneElse', [createChange('create', 'a')]);

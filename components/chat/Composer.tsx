@@ -68,7 +68,7 @@ export function Composer() {
   }
 
   return (
-    <View className="gap-1 bg-background px-4 pb-2.5 pt-2">
+    <View className="gap-1 bg-background px-6 pb-2.5 pt-2">
       <LengthCounter length={length} />
       <View className="flex-row items-end gap-2">
         <IconButton

@@ -15,7 +15,7 @@ export function EmptyChat() {
   }
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, padding: 16 }}>
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 24, paddingTop: 12 }}>
       <ListFallback
         list={list}
         skeletonHeights={[44, 72, 44, 160, 44]}
@@ -23,7 +23,7 @@ export function EmptyChat() {
           icon: 'chatbubbles',
           hue: 'partner',
           title: 'Just the two of you',
-          message: `Messages and photos here stay between you and ${partner.displayName}.`,
+          message: `Only you and ${partner.displayName} can see this chat.`,
           action: { label: 'Say hello', icon: 'hand-left-outline', onPress: sendGreeting },
         }}
       />

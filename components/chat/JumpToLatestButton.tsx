@@ -16,7 +16,7 @@ export function JumpToLatestButton({ tabBarHeight, onPress }: JumpToLatestButton
   return (
     <KeyboardStickyView
       offset={{ opened: tabBarHeight }}
-      style={{ position: 'absolute', right: 13, bottom: 8 }}
+      style={{ position: 'absolute', right: 21, bottom: 8 }}
     >
       <View className="rounded-full border-[3px] border-background">
         <IconButton icon="chevron-down" label="Jump to latest" onPress={onPress} />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 
@@ -52,10 +52,20 @@ export function MessageList({ conversation, isChatOpen, tabBarHeight }: MessageL
     if (seenAt !== undefined) markMessagesSeen(couple.id, seenAt);
   }, [couple.id, seenAt]);
 
+  const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+
   const latestQueuedId = conversation.queued.at(-1)?.id;
   useEffect(() => {
-    if (latestQueuedId) listRef.current?.scrollToEnd({ animated: false });
-  }, [latestQueuedId]);
+    if (latestQueuedId) scrollToLatest();
+  }, [latestQueuedId, scrollToLatest]);
+
+  // A hidden tab cannot scroll, so it has not followed the messages that arrived meanwhile.
+  const resumeFollowing = useEffectEvent(() => {
+    if (isAtLatest) scrollToLatest();
+  });
+  useEffect(() => {
+    if (isChatOpen) resumeFollowing();
+  }, [isChatOpen]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement: viewport } = nativeEvent;
@@ -97,12 +107,7 @@ export function MessageList({ conversation, isChatOpen, tabBarHeight }: MessageL
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtLatest && (
-        <JumpToLatestButton
-          tabBarHeight={tabBarHeight}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
-        />
-      )}
+      {!isAtLatest && <JumpToLatestButton tabBarHeight={tabBarHeight} onPress={scrollToLatest} />}
       {overlays}
     </View>
   );

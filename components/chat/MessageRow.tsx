@@ -39,8 +39,12 @@ function getCornerStyle(isOwn: boolean, isGroupStart: boolean): ViewStyle {
   };
 }
 
-function BubbleContent(props: { message: Message; isOwn: boolean; onLongPress(): void }) {
-  const { message, isOwn, onLongPress } = props;
+interface BubbleContentProps extends Pick<MessageItem, 'message' | 'isOwn'> {
+  isSynced: boolean;
+  onLongPress(): void;
+}
+
+function BubbleContent({ message, isOwn, isSynced, onLongPress }: BubbleContentProps) {
   if (message.imagePath) {
     const { imageAspectRatio = 1 } = message;
     const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, imageAspectRatio));
@@ -54,8 +58,9 @@ function BubbleContent(props: { message: Message; isOwn: boolean; onLongPress():
   if (isEmojiOnly(text)) {
     return <AppText style={{ fontSize: 40, lineHeight: 52 }}>{text}</AppText>;
   }
+  const ownBackground = isSynced ? 'bg-accent' : 'bg-accent/75';
   return (
-    <View className={`min-w-11 px-3.5 py-2.5 ${isOwn ? 'bg-accent' : 'bg-surfaceRaised'}`}>
+    <View className={`min-w-11 px-3.5 py-2.5 ${isOwn ? ownBackground : 'bg-textPrimary/10'}`}>
       <MessageText text={text} isOwn={isOwn} onLongPress={onLongPress} />
     </View>
   );
@@ -84,7 +89,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
 
   return (
     <View
-      className={`gap-0.5 px-4 ${isOwn ? 'items-end' : 'items-start'} ${isGroupEnd ? 'pb-3' : 'pb-1'}`}
+      className={`gap-0.5 px-6 ${isOwn ? 'items-end' : 'items-start'} ${isGroupEnd ? 'pb-3' : 'pb-1'}`}
     >
       <Pressable
         testID="message-bubble"
@@ -96,10 +101,15 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         onLongPress={openActions}
         delayLongPress={300}
         hitSlop={2}
-        className={`max-w-[82%] overflow-hidden active:opacity-80 ${isSynced ? 'opacity-100' : 'opacity-75'}`}
+        className="max-w-[85%] overflow-hidden active:opacity-80"
         style={getCornerStyle(isOwn, isGroupStart)}
       >
-        <BubbleContent message={message} isOwn={isOwn} onLongPress={openActions} />
+        <BubbleContent
+          message={message}
+          isOwn={isOwn}
+          isSynced={isSynced}
+          onLongPress={openActions}
+        />
       </Pressable>
       {isSynced ? (
         receipt && <Receipt message={message} />

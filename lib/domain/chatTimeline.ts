@@ -48,6 +48,11 @@ function areGrouped(earlier: Message, later: Message): boolean {
   );
 }
 
+/** A call's row shows its own time. */
+function needsTimeSeparator(earlier: Message, later: Message): boolean {
+  return !isCallMessage(later) && later.sentAt - earlier.sentAt >= SEPARATOR_GAP_MS;
+}
+
 function findReceipts(delivered: Message[], userId: string) {
   const own = delivered.filter((message) => message.senderId === userId && !isCallMessage(message));
   return new Map<Message | undefined, MessageItem['receipt']>([
@@ -75,7 +80,7 @@ export function buildTimeline(
     const isNewDay = date > latestDate;
     if (isNewDay) latestDate = date;
     const hasSeparator = previous
-      ? isNewDay || message.sentAt - previous.message.sentAt >= SEPARATOR_GAP_MS
+      ? isNewDay || needsTimeSeparator(previous.message, message)
       : !hasOlder;
     if (hasSeparator) {
       const key = `separator-${message.id}`;

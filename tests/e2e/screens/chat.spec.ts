@@ -1,9 +1,15 @@
 import { seedCouple } from '@/dev/seed/accounts';
 import { createMessageFields, seedDemoChat } from '@/dev/seed/chat';
 import { seedRecords } from '@/dev/seed/records';
-import { ports } from '@/dev/scripts/environment';
 
-import { getBubble, openChat, pressAndHold, scrollMessages, sendMessage } from '../support/chat';
+import {
+  getBubble,
+  isWriteUrl,
+  openChat,
+  pressAndHold,
+  scrollMessages,
+  sendMessage,
+} from '../support/chat';
 import { checkScreen } from '../support/checkScreen';
 import { disconnect, expect, getField, getVisibleText, tapButton, test } from '../support/fixtures';
 
@@ -22,7 +28,7 @@ test('screens: chat with history', async ({ openPhone, couple }) => {
   await checkScreen(phone, 'chat-actions');
   await tapButton(phone, 'Dismiss');
 
-  await scrollMessages(phone, -500);
+  await scrollMessages(phone, -800);
   await expect(phone.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
   await checkScreen(phone, 'chat-scrolled');
 
@@ -44,9 +50,8 @@ test('screens: a new chat with a long name in another time zone', async ({ openP
   const body = `오늘 저녁에 한강에서 산책할까? https://example.com/${'a'.repeat(60)}`;
   await seedRecords(coupleId, 'messages', [createMessageFields(coupleId, second.id, { body })]);
   await expect(getBubble(phone, '한강')).toBeVisible();
-  await phone.route(
-    (url) => Number(url.port) === ports.firestore && url.pathname.endsWith(':commit'),
-    (route) => route.fulfill({ status: 400, json: { error: { status: 'INVALID_ARGUMENT' } } }),
+  await phone.route(isWriteUrl, (route) =>
+    route.fulfill({ status: 400, json: { error: { status: 'INVALID_ARGUMENT' } } }),
   );
   await sendMessage(phone, '좋아! 일곱 시에 만나');
   await expect(getVisibleText(phone, 'Not sent', { exact: true })).toBeVisible();

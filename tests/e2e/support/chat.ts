@@ -36,3 +36,7 @@ export function scrollMessages(page, distance) {
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   }, distance);
 }
+
+export function isWriteUrl(url) {
+  return url.pathname.endsWith('documents:commit');
+}

@@ -1,6 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 
 import { isCallMessage } from '@/lib/domain/chat';
@@ -23,11 +28,16 @@ const FOLLOW_THRESHOLD = 0.3;
 const POSITION_OPTIONS = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // The next message's offset correction would cancel an animation short of the end.
+  animateAutoScrollToBottom: false,
 };
 
 const getItemKey = ({ key }: TimelineItem) => key;
 const getItemType = (item: TimelineItem) =>
   item.type === 'message' ? item.message.kind : item.type;
+
+/** FlashList remounts its scroll view when this changes, so `offset` comes from `overrideProps`. */
+const renderScrollView = (props: ScrollViewProps) => <KeyboardChatScrollView {...props} />;
 
 interface MessageListProps {
   conversation: Conversation;
@@ -59,13 +69,14 @@ export function MessageList({ conversation, isChatOpen, tabBarHeight }: MessageL
     if (latestQueuedId) scrollToLatest();
   }, [latestQueuedId, scrollToLatest]);
 
-  // A hidden tab cannot scroll, so it has not followed the messages that arrived meanwhile.
-  const resumeFollowing = useEffectEvent(() => {
+  // FlashList's own autoscroll misses messages that arrive in a burst or while the tab is hidden.
+  const latestDeliveredId = conversation.delivered.at(-1)?.id;
+  const followLatest = useEffectEvent(() => {
     if (isAtLatest) scrollToLatest();
   });
   useEffect(() => {
-    if (isChatOpen) resumeFollowing();
-  }, [isChatOpen]);
+    if (isChatOpen) followLatest();
+  }, [isChatOpen, latestDeliveredId]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement: viewport } = nativeEvent;
@@ -102,7 +113,7 @@ export function MessageList({ conversation, isChatOpen, tabBarHeight }: MessageL
         onStartReached={loadMore}
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
-        renderScrollComponent={KeyboardChatScrollView}
+        renderScrollComponent={renderScrollView}
         overrideProps={{ offset: tabBarHeight }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

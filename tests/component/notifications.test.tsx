@@ -104,6 +104,13 @@ describe('taps', () => {
     expect(screen.getAllByText('chat', { includeHiddenElements: true })).toHaveLength(1);
   });
 
+  test("a reminder's tap opens a screen inside the Home tab", async () => {
+    const { notificationClient } = await renderWithDevice('/chat');
+    act(() => notificationClient.tapNotification('/milestones'));
+    await flushUpdates();
+    expect(screen.getByRole('heading', { name: 'milestones' })).toBeOnTheScreen();
+  });
+
   test('a tap is ignored while signed out', async () => {
     await renderWithDevice('/', { launchRoute: '/chat' }, { status: 'signedOut' });
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

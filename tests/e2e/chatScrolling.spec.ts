@@ -72,6 +72,13 @@ test('the list follows a burst of new messages', async ({ openPhone, couple }) =
   await expect(getNumberedBubble(phone, 80)).toBeInViewport();
 });
 
+test('the list follows many messages that arrive together', async ({ openPhone, couple }) => {
+  const phone = await openHistory(openPhone, couple);
+  await seedNumberedMessages(couple, 71, 20);
+  await expect(getNumberedBubble(phone, 90)).toBeInViewport();
+  await expect(phone.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
+});
+
 test('returning to the tab shows the messages that arrived meanwhile', async ({
   openPhone,
   couple,

@@ -55,6 +55,14 @@ export function PlaceForm({ existing }: { existing?: Place }) {
     if (placeIdToOpen.current) openPlace(placeIdToOpen.current);
   }
 
+  /** A result that is already in the guide opens at once, unless that would drop typed input. */
+  function selectResult(result: PlaceDetails) {
+    const duplicate = findDuplicatePlace(places, result);
+    if (!duplicate || form.formState.isDirty) return fillPlaceForm(form, toPlaceFormValues(result));
+    placeIdToOpen.current = duplicate.id;
+    leaveForm();
+  }
+
   return (
     <FormScreen
       title={existing ? 'edit place' : 'new place'}
@@ -66,7 +74,7 @@ export function PlaceForm({ existing }: { existing?: Place }) {
       {!existing && (
         <PlaceFinder
           places={places}
-          onSelect={(result) => fillPlaceForm(form, toPlaceFormValues(result))}
+          onSelect={selectResult}
           onEnterManually={(name) => {
             if (name) fillPlaceForm(form, { name });
             form.setFocus('name');

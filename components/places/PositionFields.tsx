@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { ActionButton } from '@/components/shared/ActionButton';
 import { Field } from '@/components/shared/form/Field';
 import { FormTextField } from '@/components/shared/form/TextField';
-import { ActionButton } from '@/components/shared/ActionButton';
 import { Surface } from '@/components/shared/Surface';
 import {
   formatCoordinates,
@@ -21,8 +21,8 @@ import { LocationNotice, useLocationRequest } from './useLocationRequest';
 export type PlaceFormState = UseFormReturn<PlaceFormValues, unknown, PlaceDetails>;
 
 const COORDINATE_FIELDS = [
-  { name: 'lat', label: 'Latitude', placeholder: '37.5665' },
-  { name: 'lng', label: 'Longitude', placeholder: '126.978' },
+  { name: 'lat', label: 'Latitude', placeholder: 'e.g. 37.5665' },
+  { name: 'lng', label: 'Longitude', placeholder: 'e.g. 126.978' },
 ] as const;
 
 /** Sets `values` as if typed: the form counts as changed, and errors that show are checked again. */
@@ -30,7 +30,7 @@ export function fillPlaceForm(form: PlaceFormState, values: Partial<PlaceFormVal
   for (const name of Object.keys(values) as (keyof PlaceFormValues)[]) {
     form.setValue(name, values[name] ?? null, {
       shouldDirty: true,
-      shouldValidate: form.formState.isSubmitted,
+      shouldValidate: form.getFieldState(name).invalid,
     });
   }
 }

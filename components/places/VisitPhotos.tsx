@@ -35,7 +35,7 @@ export function VisitPhotos({ place: { latestVisits } }: { place: Place }) {
               <View className="flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-textTertiary/40 p-2">
                 <Avatar member={member} size={36} />
                 <AppText variant="caption" color="textSecondary" className="text-center">
-                  {member.role === 'me' ? 'Your turn' : 'Not verified yet'}
+                  Not verified yet
                 </AppText>
               </View>
             )}

@@ -9,14 +9,14 @@ const RESULT_LIMIT = 6;
 
 const RESTAURANTS: [name: string, address: string, lat: number, lng: number][] = [
   ['Morning Table', 'Yeonnam, Seoul', 37.5627, 126.9237],
-  ['Stone Pot House', 'Bukchon, Seoul', 37.5826, 126.9836],
+  ['Stone Pot House', 'Bukchon, Seoul', 37.5896, 126.9836],
   ['Noodle Alley', 'Euljiro, Seoul', 37.5661, 126.9961],
   ['Berry & Oat', 'Seongsu, Seoul', 37.5446, 127.0459],
   ['Harbor Grill', 'Aewol, Jeju', 33.4628, 126.3095],
   ['Little Fig', 'Hannam, Seoul', 37.5384, 127.0004],
   ['달빛 만두', 'Mangwon, Seoul', 37.5459, 126.9064],
   ['Midnight Taco', 'Sinchon, Seoul', 37.5481, 126.9568],
-  ['Café Lumière', 'Seochon, Seoul', 37.5993, 126.9598],
+  ['Café Lumière', 'Seochon, Seoul', 37.5993, 126.9498],
   ['The Copper Kettle', 'Hyehwa, Seoul', 37.5922, 127.0219],
   ['Noodle Moon', '18 Lantern Lane, Insadong, Seoul', 37.5743, 126.9849],
   ['Cold Noodle Club', '5 Willow Street, Mapo, Seoul', 37.5419, 126.9465],

@@ -113,3 +113,20 @@ test('a duplicate opens the existing place instead of being added', async () => 
   expect(screen).toHavePathname('/places/a');
   expect(listPlaces(database)).toHaveLength(1);
 });
+
+test('a search result that is in the guide opens the existing place', async () => {
+  const documents = createPlaceDocuments('a', [], { providerPlaceId: 'sample:14' });
+  await renderApp('/place-form', { documents });
+  await enterText('Search restaurants', 'ember');
+  await pressButton(/In your guide/);
+  expect(screen).toHavePathname('/places/a');
+});
+
+test('choosing a search result clears the errors of the fields that it fills', async () => {
+  await renderApp('/place-form');
+  await pressButton('Save');
+  expect(screen.getAllByText(/^Enter the/)).toHaveLength(3);
+  await enterText('Search restaurants', 'ember');
+  await pressButton(/Ember Pizza/);
+  expect(screen.queryAllByText(/^Enter the/)).toEqual([]);
+});

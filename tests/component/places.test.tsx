@@ -26,7 +26,7 @@ const twoPlaces = {
 describe('the guide', () => {
   test('invites the first place when it is empty', async () => {
     await renderApp('/places');
-    expect(screen.getByRole('button', { name: 'Add your first place' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add a place' })).toBeOnTheScreen();
   });
 
   test.each([

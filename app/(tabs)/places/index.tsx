@@ -85,7 +85,7 @@ export default function PlacesScreen() {
               hue: 'places',
               title: 'Write your own guide',
               message: "A place earns its stars once you've both been.",
-              action: { label: 'Add your first place', icon: 'add', onPress: openPlaceForm },
+              action: { label: 'Add a place', icon: 'add', onPress: openPlaceForm },
             }}
           />
         </ScrollContent>

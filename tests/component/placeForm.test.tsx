@@ -2,13 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { FAILING_SEARCH_TEXT } from '@/dev/fakes/fakePlaceSearch';
 
+import { pressButton } from './support/interactions';
 import { createPlaceDocuments } from './support/placeRecords';
 import { flushUpdates, renderApp, setOffline } from './support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -3,14 +3,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useFeedbackStore } from '@/lib/stores/feedbackStore';
 import { saveVerification } from '@/lib/stores/placeActions';
 
+import { chooseSheetAction, pressButton } from './support/interactions';
 import { createPlaceDocuments } from './support/placeRecords';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const ownVisit = { userId: 'me', score: 5 };
 const partnerVisit = { userId: 'partner', score: 4 };
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function chooseOption(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
   await flushUpdates();
 }
 
@@ -56,15 +57,15 @@ describe('the guide', () => {
 
   test('filters by grade', async () => {
     await renderApp('/places', { documents: twoPlaces });
-    await pressControl('Filter');
-    await pressControl('Great · 1', 'radio');
+    await pressButton('Filter');
+    await chooseOption('Great · 1');
     expect(screen.getByText('Corner Bistro')).toBeOnTheScreen();
     expect(screen.queryByText('Little Fig')).toBeNull();
   });
 
   test('says so when a search matches nothing', async () => {
     await renderApp('/places', { documents: twoPlaces });
-    await pressControl('Search');
+    await pressButton('Search');
     fireEvent.changeText(screen.getByLabelText('Search your guide'), 'sushi');
     expect(screen.getByText('No places match')).toBeOnTheScreen();
   });
@@ -81,7 +82,7 @@ describe('the guide', () => {
 
   async function queueOwnVerification() {
     const { database } = await renderPlace('/places', [partnerVisit]);
-    database.setMode('offline', '/placeVerifications');
+    act(() => database.setMode('offline', '/placeVerifications'));
     const place = database.records.get(`couples/${COUPLE_ID}/places/a`);
     await act(() =>
       saveVerification(place, { score: 5, visitedOn: today, comment: null, photo: 'photo' }),
@@ -103,7 +104,7 @@ describe('the guide', () => {
 describe('the map', () => {
   async function showMap(documents) {
     await renderApp('/places', { documents });
-    await pressControl('Map', 'radio');
+    await chooseOption('Map');
     fireEvent(screen.getByTestId('map'), 'layout', {
       nativeEvent: { layout: { width: 390, height: 600 } },
     });
@@ -111,7 +112,7 @@ describe('the map', () => {
 
   test('opens a preview card for a pin', async () => {
     await showMap(twoPlaces);
-    await pressControl('Little Fig, Want to try');
+    await pressButton('Little Fig, Want to try');
     expect(screen.getByTestId('place-card')).toHaveTextContent(/Little Fig/);
   });
 
@@ -120,8 +121,8 @@ describe('the map', () => {
       ...createPlaceDocuments('a'),
       ...createPlaceDocuments('b', [], { name: 'Upstairs', createdAt: 0 }),
     });
-    await pressControl('2 places');
-    await pressControl('2 places');
+    await pressButton('2 places');
+    await pressButton('2 places');
     expect(screen.getByTestId('place-card')).toHaveTextContent(/Upstairs/);
   });
 });
@@ -150,16 +151,14 @@ describe('a place', () => {
 
   test('opens in the maps app', async () => {
     const { openMapsApp } = await renderPlace('/places/a', []);
-    await pressControl('Open in Maps');
+    await pressButton('Open in Maps');
     expect(openMapsApp).toHaveBeenCalledWith(expect.objectContaining({ lat: 37.5, lng: 127 }));
   });
 
   test("says why it cannot be deleted with the partner's visit", async () => {
     await renderPlace('/places/a', [partnerVisit]);
-    await pressControl('Place options');
-    const sheet = screen.getByLabelText('Corner Bistro');
-    await pressControl('Delete place');
-    fireEvent(sheet, 'dismiss');
+    await pressButton('Place options');
+    await chooseSheetAction('Delete place');
     expect(useFeedbackStore.getState().toast.message).toMatch(/^Jun has verified a visit here/);
   });
 
@@ -174,7 +173,7 @@ describe('the verification form', () => {
     'blocks an empty save with "%s"',
     async (message) => {
       await renderPlace('/verification-form?placeId=a', []);
-      await pressControl('Save');
+      await pressButton('Save');
       expect(screen.getByText(message)).toBeOnTheScreen();
     },
   );
@@ -184,8 +183,8 @@ describe('the verification form', () => {
       ownVisit,
     ]);
     const write = jest.spyOn(database, 'write');
-    await pressControl('3, It was fine', 'radio');
-    await pressControl('Save');
+    await chooseOption('3, It was fine');
+    await pressButton('Save');
     expect(write.mock.calls.map(([{ fields }]) => fields)).toEqual([{ score: 3 }]);
   });
 });

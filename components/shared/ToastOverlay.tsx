@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenRoute } from '@/components/navigation/useOpenRoute';
 import { durationsMs } from '@/constants/motion';
 import { dismissToast, useFeedbackStore, type Toast } from '@/lib/stores/feedbackStore';
 
@@ -15,15 +15,17 @@ const toneIcons = {
   error: { name: 'alert-circle', color: 'danger' },
 } as const;
 
-function openToast(toast: Toast) {
-  dismissToast(toast);
-  if (toast.route) router.navigate(toast.route);
-}
-
 export function ToastOverlay() {
   const toast = useFeedbackStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const openRoute = useOpenRoute();
   if (!toast) return null;
+
+  function openToast(shownToast: Toast) {
+    dismissToast(shownToast);
+    if (shownToast.route) openRoute(shownToast.route);
+  }
+
   return (
     <Animated.View
       role="alert"

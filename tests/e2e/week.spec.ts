@@ -1,4 +1,5 @@
 import { createMealFields } from '@/dev/seed/meals';
+import { createPlaceFields } from '@/dev/seed/places';
 import { seedRecords } from '@/dev/seed/records';
 import { createWorkoutFields } from '@/dev/seed/workouts';
 import { addWeeks, getWeekStart } from '@/lib/domain/week';
@@ -30,7 +31,9 @@ test('our week shows each total beside the week before', async ({ openPhone, cou
     'meals',
     [monday, monday, previousMonday].map((date) => createMealFields(coupleId, first.id, date)),
   );
-  await seedRecords(coupleId, 'places', [{ name: 'Noodle Alley', grade: 'two', gradedOn: monday }]);
+  await seedRecords(coupleId, 'places', [
+    createPlaceFields(coupleId, first.id, { grade: 'two', gradedOn: monday }),
+  ]);
 
   const phone = await openPhone(first);
   await openWeek(phone);

@@ -1,5 +1,7 @@
 import { formatCalendarDate } from '@/lib/domain/calendar';
-import { placeGradeLabels, placeGradeStarCounts } from '@/lib/domain/placeGrade';
+import { placeGradeStarCounts } from '@/lib/domain/placeGrade';
+import { getPlaceStatus, placeStatusLabels } from '@/lib/domain/places';
+import { sortVisits } from '@/lib/domain/placeVisits';
 import { createExportQuery, fetchChildRecords } from '@/lib/firestore/export';
 import { fetchPages } from '@/lib/firestore/fetchPages';
 import type { Place, PlaceVerification } from '@/types/places';
@@ -10,11 +12,11 @@ import { createPaginator } from './pagination';
 
 const MAX_PAGE_SIZE = 40;
 
-function describeGrade({ grade, latestVisits }: Place): string {
-  const visitorCount = Object.keys(latestVisits).length;
-  if (visitorCount === 0) return 'Want to try';
-  if (visitorCount === 1) return 'Waiting for partner';
-  return `${'★'.repeat(placeGradeStarCounts[grade])} ${placeGradeLabels[grade]}`.trim();
+/** The album has no actions, so a place that awaits the user's own visit is also "waiting". */
+function describeGrade(place: Place, userId: string): string {
+  const status = getPlaceStatus(place, userId);
+  const label = placeStatusLabels[status === 'yourTurn' ? 'waiting' : status];
+  return `${'★'.repeat(placeGradeStarCounts[place.grade])} ${label}`.trim();
 }
 
 function renderVisit(context: AlbumContext, visit: PlaceVerification): Html {
@@ -23,11 +25,9 @@ function renderVisit(context: AlbumContext, visit: PlaceVerification): Html {
 }
 
 function renderPlace(context: AlbumContext, place: Place, pageVisits: PlaceVerification[]): Html {
-  const visits = pageVisits
-    .filter(({ placeId }) => placeId === place.id)
-    .sort((first, second) => first.visitedOn.localeCompare(second.visitedOn));
+  const visits = sortVisits(pageVisits.filter(({ placeId }) => placeId === place.id));
   return markup`<article class="card content">
-<div class="row"><h3 dir="auto">${place.name}</h3><span class="pill">${describeGrade(place)}</span></div>
+<div class="row"><h3 dir="auto">${place.name}</h3><span class="pill">${describeGrade(place, context.scope.me.id)}</span></div>
 <small dir="auto">${place.address ?? `${place.lat}, ${place.lng}`}</small>
 ${visits.length > 0 && markup`<div class="visits">${visits.map((visit) => renderVisit(context, visit))}</div>`}
 </article>`;

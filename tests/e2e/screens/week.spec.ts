@@ -16,7 +16,7 @@ test('screens: our week', async ({ openPhone }) => {
     { name: 'Noodle Alley', grade: 'two', gradedOn: couple.today },
   ]);
   const phone = await openPhone(couple.first);
-  await getVisibleText(phone, 'Our week').scrollIntoViewIfNeeded();
+  await getVisibleText(phone, 'Our week', { exact: true }).scrollIntoViewIfNeeded();
   await checkScreen(phone, 'week-card');
 
   await openWeek(phone);

@@ -48,14 +48,11 @@ export function ExportContent({ couple, user }: { couple: Couple; user: User }) 
           <ActionButton variant="secondary" label="Cancel" onPress={discardExport} />
         )}
         {state.status === 'ready' && (
-          <>
-            <ActionButton
-              label="Save or share"
-              icon="share-outline"
-              onPress={() => shareExport(state.fileName)}
-            />
-            <ActionButton variant="text" label="Remove from this phone" onPress={discardExport} />
-          </>
+          <ActionButton
+            label="Save or share"
+            icon="share-outline"
+            onPress={() => shareExport(state.fileName)}
+          />
         )}
       </View>
     </>

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
+import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { IconTile } from '@/components/shared/Icon';
 import { SummaryRow } from '@/components/shared/SummaryRow';
 import { Surface } from '@/components/shared/Surface';
 import { formatCount } from '@/lib/domain/text';
+import { discardExport } from '@/lib/stores/exportStore';
 import type { ExportSummary, MissingPhoto } from '@/types/export';
 
 /** The album and the manifest list all of them. */
@@ -54,6 +56,7 @@ export function ExportResult({ fileName, summary }: { fileName: string; summary:
           Save it, unzip it on a computer, and open index.html to read your album.
         </AppText>
       </View>
+      {missingPhotos.length > 0 && <MissingPhotoList photos={missingPhotos} />}
       <Surface>
         <SummaryRow
           leading={<IconTile name="archive" />}
@@ -66,7 +69,7 @@ export function ExportResult({ fileName, summary }: { fileName: string; summary:
           trailing={null}
         />
       </Surface>
-      {missingPhotos.length > 0 && <MissingPhotoList photos={missingPhotos} />}
+      <ActionButton variant="text" label="Remove from this phone" onPress={discardExport} />
     </>
   );
 }

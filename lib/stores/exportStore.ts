@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { toCalendarDate } from '@/lib/domain/calendar';
@@ -11,7 +12,7 @@ import type { ExportProgress, ExportSummary } from '@/types/export';
 
 import { getIsOnline } from './connectionStore';
 import { useLinkedCouple } from './coupleScope';
-import { getUserMessage, showErrorToast } from './feedbackStore';
+import { getUserMessage, showErrorToast, showToast } from './feedbackStore';
 import { useFetchedValue, type FetchedValue } from './fetchedValue';
 
 export type ExportState =
@@ -29,6 +30,7 @@ const useExportStore = create<{ coupleId: string | null; state: ExportState }>((
 }));
 
 let abortController: AbortController | undefined;
+let openViewCount = 0;
 
 /** File work runs in sequence, so a cancelled export's clean-up never deletes its successor. */
 let lastTask = Promise.resolve();
@@ -44,7 +46,14 @@ function throwStorageError(cause: unknown): never {
   throw new UserFacingError('The export file could not be written', userMessage, { cause });
 }
 
+/** While no view uses this, a toast reports the end of an export. */
 export function useExportState(coupleId: string): ExportState {
+  useEffect(() => {
+    openViewCount += 1;
+    return () => {
+      openViewCount -= 1;
+    };
+  }, []);
   return useExportStore((store) => (store.coupleId === coupleId ? store.state : IDLE_STATE));
 }
 
@@ -70,7 +79,20 @@ async function runExport(couple: Couple, user: User, signal: AbortSignal): Promi
   const exportedAt = Date.now();
   const fileName = `twofold-${toCalendarDate(exportedAt)}.zip`;
   function setState(state: ExportState) {
-    if (!signal.aborted) useExportStore.setState({ state });
+    if (signal.aborted) return;
+    useExportStore.setState({ state });
+    if (state.status === 'running' || openViewCount > 0) return;
+    const route = `/settings/export?coupleId=${couple.id}`;
+    showToast(
+      state.status === 'ready'
+        ? {
+            title: 'Your export is ready',
+            message: 'Tap to save or share it.',
+            tone: 'success',
+            route,
+          }
+        : { title: 'Your export stopped', message: state.message, tone: 'error', route },
+    );
   }
 
   try {

@@ -57,6 +57,14 @@ test('a finished export can be removed from the phone', async () => {
   expect(exportFiles.fileNames.size).toBe(0);
 });
 
+test('an export that finishes after its screen was closed shows a toast', async () => {
+  const { database } = await startExport({ prepare: blockTrips });
+  await pressButton('Back');
+  act(() => database.setMode('online', '/tripPhotos'));
+  await flushUpdates(2_000);
+  expect(screen.getByText('Your export is ready')).toBeOnTheScreen();
+});
+
 test('a running export pauses while offline', async () => {
   await startExport({ prepare: blockTrips });
   setOffline();

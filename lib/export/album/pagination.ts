@@ -19,8 +19,10 @@ export interface PaginatorOptions<T> {
 
 function renderPageLinks(previousFile?: string, nextFile?: string): Html {
   return markup`<div class="row">${[
-    previousFile && markup`<a class="button" rel="prev" href="${previousFile}">Previous</a>`,
-    nextFile && markup`<a class="button" rel="next" href="${nextFile}">Next</a>`,
+    previousFile &&
+      markup`<a class="button" rel="prev" aria-label="Previous" href="${previousFile}">←<span>Previous</span></a>`,
+    nextFile &&
+      markup`<a class="button" rel="next" aria-label="Next" href="${nextFile}"><span>Next</span>→</a>`,
   ]}</div>`;
 }
 

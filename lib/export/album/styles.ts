@@ -10,7 +10,7 @@ export const albumStyles: Html = {
 :root{color-scheme:dark;${colorVariables.join('')}}
 *{box-sizing:border-box;margin:0}
 body{min-height:100vh;padding:0 24px 64px;color:var(--textPrimary);overflow-wrap:anywhere;
-  font:15px/1.45 Inter,system-ui,-apple-system,Roboto,sans-serif;
+  font:15px/1.45 Inter,-apple-system,'Segoe UI',Roboto,sans-serif;
   background:linear-gradient(color-mix(in srgb,var(--hue) 19%,transparent),transparent 320px) no-repeat;
   background-color:var(--background)}
 body>*{max-width:920px;margin-inline:auto}
@@ -40,6 +40,7 @@ footer{margin-top:48px;text-align:center}
 footer .row{justify-content:center}
 .button{display:inline-flex;align-items:center;justify-content:center;gap:8px;min-width:44px;min-height:44px;padding:0 16px;
   border:1px solid var(--borderDefault);border-radius:22px;background:var(--surfaceRaised);white-space:nowrap}
+@media (max-width:480px){.bar .button span{display:none}}
 .pill{padding:4px 10px;border-radius:14px;font-size:12px;font-weight:500;color:var(--hue);
   background:color-mix(in srgb,var(--hue) 14%,transparent)}
 .avatar{display:inline-grid;flex:none;place-items:center;width:24px;height:24px;overflow:hidden;border-radius:50%;

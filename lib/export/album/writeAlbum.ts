@@ -34,6 +34,15 @@ function renderCover(context: ExportContext): Html {
 </div>`;
 }
 
+function renderTotal(count: number, noun: string): Html {
+  return markup`<p class="statistic">${count.toLocaleString('en-US')}</p><span class="muted">${count === 1 ? noun : `${noun}s`}</span>`;
+}
+
+function renderPhotoTotal({ photos }: ExportContext): Html {
+  const photoCount = photos.listPhotos().filter(({ isWritten }) => isWritten).length;
+  return markup`<div class="card">${renderTotal(photoCount, 'photo')}</div>`;
+}
+
 function renderMissingPhotos({ photos }: ExportContext): HtmlValue {
   const items = photos
     .listMissingPhotos()
@@ -62,9 +71,8 @@ export async function writeAlbum(
   const totals: Html[] = [];
   const contents: Html[] = [];
   for (const { name, collection, noun, writePages } of filledSections) {
-    const count = counts[collection];
     totals.push(
-      markup`<a class="card" href="#${name}" style="--hue:var(--${sectionHues[name]})"><p class="statistic">${count.toLocaleString('en-US')}</p><span class="muted">${count === 1 ? noun : `${noun}s`}</span></a>`,
+      markup`<a class="card" href="#${name}" style="--hue:var(--${sectionHues[name]})">${renderTotal(counts[collection], noun)}</a>`,
     );
     contents.push(
       markup`<section id="${name}"><h2>${name}</h2>${await writePages(context)}</section>`,
@@ -78,7 +86,7 @@ export async function writeAlbum(
     title: `${me.displayName} & ${partner.displayName}`,
     hue: 'accent',
     content: markup`${renderCover(context)}
-<div class="totals">${totals}</div>
+<div class="totals">${totals}${renderPhotoTotal(context)}</div>
 ${contents}${renderMissingPhotos(context)}
 <footer><small>Exported on ${exportDate}. Your pictures are in the photos folder, and your data is in the records folder.</small></footer>`,
   });

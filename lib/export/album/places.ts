@@ -49,7 +49,7 @@ export async function writePlacePages(context: AlbumContext): Promise<HtmlValue>
         places,
       );
       const cards = places.map((place) => renderPlace(context, place, visits));
-      return markup`<div class="stack">${cards}</div>`;
+      return markup`<div class="columns">${cards}</div>`;
     },
   });
   const query = createExportQuery<Place>(context.scope.couple.id, 'places', {

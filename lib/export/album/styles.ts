@@ -66,10 +66,11 @@ footer .row{justify-content:center}
 .gallery{display:grid;grid-template-columns:repeat(auto-fill,minmax(max(128px,24%),1fr));gap:14px 8px}
 .gallery .photo{aspect-ratio:1;margin-bottom:6px;border-radius:14px}
 .gallery small{display:block}
-.visits{display:grid;grid-template-columns:repeat(auto-fill,minmax(min(200px,100%),1fr));gap:14px;margin-top:6px}
+.visits{display:grid;grid-template-columns:repeat(auto-fill,minmax(min(180px,100%),1fr));gap:14px;margin-top:6px}
 .visits>div{display:grid;gap:6px;align-content:start}
 .visits .photo{border-radius:14px}
-.stack{display:grid;gap:14px}
+.columns{columns:400px;column-gap:14px}
+.columns .card{margin-bottom:14px}
 .chat{display:flex;flex-direction:column;gap:4px;max-width:620px;margin-inline:auto}
 h2.label:has(+.chat){text-align:center}
 .message{display:flex;flex-direction:column;align-items:flex-start;gap:2px;max-width:82%}

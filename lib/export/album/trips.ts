@@ -9,6 +9,8 @@ import type { Trip, TripPhoto } from '@/types/trips';
 import { markup, type Html, type HtmlValue } from './html';
 import { renderImage, renderPhoto, renderText, writePage, type AlbumContext } from './layout';
 
+const EMPTY_COVER = markup`<span class="photo">No photos</span>`;
+
 function renderFigure(context: AlbumContext, photo: TripPhoto): Html {
   const { displayName } = getMember(context.scope, photo.uploaderId);
   return markup`<figure>${renderPhoto(context, photo.path)}<figcaption>${renderText(photo.caption)}<small dir="auto">${displayName}</small></figcaption></figure>`;
@@ -33,7 +35,7 @@ async function writeTripPage(context: AlbumContext, trip: Trip, file: string): P
 <div class="gallery">${photos.map((photo) => renderFigure(context, photo))}</div>`;
   await writePage(context, { file, title: trip.title, hue: 'trips', content });
   context.reportRendered(1);
-  return markup`<a class="card" href="${file}">${coverImage}<div class="content"><h3 dir="auto">${trip.title}</h3><small>${details}</small></div></a>`;
+  return markup`<a class="card" href="${file}">${coverImage ?? EMPTY_COVER}<div class="content"><h3 dir="auto">${trip.title}</h3><small>${details}</small></div></a>`;
 }
 
 /** Writes a page for each trip. Resolves with the section's part of the index page. */

@@ -10,8 +10,8 @@ export function getDayCountGradient(isMilestoneDay: boolean) {
   return dayCountGradients[isMilestoneDay ? 'milestone' : 'regular'];
 }
 
-/** The width of a tabular Inter character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.63;
+/** An upper bound on the mean width of these characters in Inter, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.66;
 
 /** Returns the largest font size, up to `maxFontSize`, at which `D+<dayCount>` fits `width`. */
 export function getDayCountFontSize(dayCount: number, width: number, maxFontSize: number): number {

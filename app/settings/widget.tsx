@@ -32,7 +32,7 @@ export default function WidgetScreen() {
           <ChoiceChips label="Widget size" choices={SIZE_CHOICES} value={size} onChange={setSize} />
         </View>
         <AppText variant="secondary" color="textSecondary" className="text-center">
-          It counts each new day by itself, and a tap opens Twofold.
+          It counts each day by itself. A tap opens the app.
         </AppText>
         {getServices().widgetPublisher.requestPin && (
           <ActionButton

@@ -28,7 +28,7 @@ export function NextMilestoneCard({
         </AppText>
         <AppText variant="subtitle">{formatTimeTogether(milestone)}</AppText>
         <AppText variant="secondary" color="textSecondary" className="mb-3">
-          {formatCalendarDate(milestone.date, 'EEEE, MMMM d, yyyy')}
+          {formatCalendarDate(milestone.date, 'EEEE, MMM d, yyyy')}
         </AppText>
         <MilestoneBar summary={summary} />
       </View>

@@ -14,6 +14,8 @@ import { widgetText } from '@/constants/widget';
 import { getDaySummary } from '@/lib/domain/daySummary';
 import { useToday } from '@/lib/stores/clockStore';
 import { useLinkedCouple } from '@/lib/stores/coupleScope';
+import type { CoupleScope } from '@/types/account';
+import type { DaySummary } from '@/types/widget';
 
 export type WidgetSize = 'small' | 'wide';
 
@@ -21,24 +23,28 @@ const PADDING = 16;
 const SMALL_SIDE = 158;
 const AVATAR_SIZE = 38;
 
-function WidgetContent({ size, width }: { size: WidgetSize; width: number }) {
-  const scope = useLinkedCouple();
-  const today = useToday();
-  if (!scope) {
-    return (
-      <>
-        <BrandMark size={AVATAR_SIZE} />
-        <View>
-          <AppText variant="heading">{widgetText.unlinkedTitle}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {widgetText.unlinkedMessage}
-          </AppText>
-        </View>
-      </>
-    );
-  }
+function UnlinkedContent() {
+  return (
+    <>
+      <BrandMark size={AVATAR_SIZE} />
+      <View>
+        <AppText variant="heading">{widgetText.unlinkedTitle}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {widgetText.unlinkedMessage}
+        </AppText>
+      </View>
+    </>
+  );
+}
 
-  const summary = getDaySummary(scope.couple.startDate, today);
+interface LinkedContentProps {
+  scope: CoupleScope;
+  summary: DaySummary;
+  size: WidgetSize;
+  width: number;
+}
+
+function LinkedContent({ scope, summary, size, width }: LinkedContentProps) {
   const avatars = <AvatarPair me={scope.me} partner={scope.partner} size={AVATAR_SIZE} />;
   const dayCount = (
     <View className="shrink">
@@ -83,14 +89,26 @@ function Wallpaper({ children }: { children: ReactNode }) {
 
 /** An imitation of the home-screen widget, with the couple's own data. */
 export function WidgetPreview({ size }: { size: WidgetSize }) {
+  const scope = useLinkedCouple();
+  const today = useToday();
+  const summary = scope && getDaySummary(scope.couple.startDate, today);
   const wallpaperWidth = useWindowDimensions().width - 2 * SCREEN_CONTENT_STYLE.paddingHorizontal;
   const width = size === 'small' ? SMALL_SIDE : wallpaperWidth - 2 * PADDING;
   return (
     <Wallpaper>
       <View className="overflow-hidden rounded-card" style={{ width }}>
-        <DayCountBackground isMilestoneDay={false} />
+        <DayCountBackground isMilestoneDay={summary?.isMilestoneDay ?? false} hasConfetti={false} />
         <View className="justify-between gap-2" style={{ minHeight: SMALL_SIDE, padding: PADDING }}>
-          <WidgetContent size={size} width={width - 2 * PADDING} />
+          {scope && summary ? (
+            <LinkedContent
+              scope={scope}
+              summary={summary}
+              size={size}
+              width={width - 2 * PADDING}
+            />
+          ) : (
+            <UnlinkedContent />
+          )}
         </View>
       </View>
       <AppText variant="caption" color="textSecondary" className="mt-1.5">

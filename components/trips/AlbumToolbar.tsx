@@ -43,7 +43,11 @@ export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolba
       title: 'Delete this trip?',
       message: `It will be gone for both of you${photoSummary}. Places, meals and workouts stay.`,
     };
-    if (await confirmDeletion(dialog, () => deleteTrip(trip))) navigateBack();
+    await confirmDeletion(dialog, () => {
+      // Leaving first keeps the "deleted" state off the closing screen.
+      navigateBack();
+      return deleteTrip(trip);
+    });
   }
 
   return (

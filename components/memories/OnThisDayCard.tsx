@@ -23,7 +23,6 @@ export function OnThisDayCard() {
     memories.filter(({ photoPath }) => photoPath),
     PHOTO_COUNT,
   );
-  const yearsAgo = formatYearsAgo(leadMemory.date, today);
   return (
     <Surface onPress={() => router.push('/on-this-day')}>
       <AppText variant="label">On this day</AppText>
@@ -44,7 +43,7 @@ export function OnThisDayCard() {
       <SummaryRow
         leading={<IconTile {...getMemoryIcon(leadMemory)} />}
         title={leadMemory.title}
-        subtitle={memories.length > 1 ? `${yearsAgo}, and more` : yearsAgo}
+        subtitle={`${formatYearsAgo(leadMemory.date, today)} today`}
       />
     </Surface>
   );

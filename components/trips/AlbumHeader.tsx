@@ -23,7 +23,7 @@ import type { Album } from '@/lib/stores/tripPhotoStore';
 import type { CalendarDate } from '@/types/records';
 import type { Trip } from '@/types/trips';
 
-import { TripCover } from './TripCover';
+import { CoverText, TripCover } from './TripCover';
 import { openTripForm } from './tripNavigation';
 
 interface AlbumHeaderProps {
@@ -51,8 +51,8 @@ export function AlbumHeader({ trip, album, coverHeight, onAddPhotos }: AlbumHead
   return (
     <View>
       <View
-        className="justify-end gap-1 px-6 pb-3"
-        style={{ minHeight: insets.top + coverHeight, paddingTop: insets.top + 120 }}
+        className="justify-end"
+        style={{ minHeight: insets.top + coverHeight, paddingTop: insets.top + 72 }}
       >
         <TripCover photoPath={album.coverPath} size="full" />
         {/* Keeps the status bar legible on a bright cover. */}
@@ -60,14 +60,16 @@ export function AlbumHeader({ trip, album, coverHeight, onAddPhotos }: AlbumHead
           colors={[getTranslucentColor('background', 0.5), getTranslucentColor('background', 0)]}
           style={{ position: 'absolute', top: 0, left: 0, right: 0, height: insets.top + 32 }}
         />
-        <AppText
-          role="heading"
-          variant={trip.title.length > 24 ? 'subtitle' : 'title'}
-          maxFontSizeMultiplier={1.15}
-        >
-          {trip.title}
-        </AppText>
-        <AppText variant="secondary">{describeDates(trip, couple.startDate)}</AppText>
+        <CoverText endOpacity={1} className="gap-1 px-6 pb-3">
+          <AppText
+            role="heading"
+            variant={trip.title.length > 24 ? 'subtitle' : 'title'}
+            maxFontSizeMultiplier={1.15}
+          >
+            {trip.title}
+          </AppText>
+          <AppText variant="secondary">{describeDates(trip, couple.startDate)}</AppText>
+        </CoverText>
       </View>
       <View className="gap-3.5 px-6">
         {countdown && <Pill icon="airplane" label={countdown} color="trips" />}

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/shared/Icon';
 import { Photo } from '@/components/shared/Photo';
@@ -17,19 +18,27 @@ export function NextTripCard() {
   const countdown = trip && formatTripCountdown(trip, today);
   if (!trip || !countdown) return null;
   return (
-    <Surface onPress={() => openTripAlbum(trip.id)}>
-      <SummaryRow
-        leading={
-          trip.coverPath ? (
-            <Photo photo={trip.coverPath} className="h-11 w-11 rounded-inner" />
-          ) : (
-            <IconTile name="airplane" color="trips" />
-          )
-        }
-        title={trip.title}
-        subtitle={formatTripDates(trip)}
-        trailing={<Pill label={countdown} color="trips" />}
-      />
+    <Surface
+      onPress={() => openTripAlbum(trip.id)}
+      className="flex-row flex-wrap items-center gap-2 p-4"
+    >
+      <View className="grow basis-[190px]">
+        <SummaryRow
+          leading={
+            trip.coverPath ? (
+              <Photo photo={trip.coverPath} className="h-11 w-11 rounded-inner" />
+            ) : (
+              <IconTile name="airplane" color="trips" />
+            )
+          }
+          title={trip.title}
+          subtitle={formatTripDates(trip)}
+          trailing={null}
+        />
+      </View>
+      <View>
+        <Pill label={countdown} color="trips" />
+      </View>
     </Surface>
   );
 }

@@ -76,10 +76,14 @@ export function PhotoDetails({ trip, photo, onRemoved }: PhotoDetailsProps) {
       ) : null}
       <View className="flex-row items-center gap-2">
         <Avatar member={uploader} size={22} />
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} className="flex-1">
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
           {uploader.displayName}
-          {photo.takenOn && ` · ${formatTripDay(trip, photo.takenOn)}`}
         </AppText>
+        {photo.takenOn ? (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {formatTripDay(trip, photo.takenOn)}
+          </AppText>
+        ) : null}
       </View>
       <SyncStatus recordPath={photo.documentPath} />
       <ErrorNotice message={submitError} />

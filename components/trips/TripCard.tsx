@@ -11,7 +11,7 @@ import { useSyncState } from '@/lib/stores/outboxStore';
 import { useUploadingPhotoCount } from '@/lib/stores/tripPhotoStore';
 import type { Trip } from '@/types/trips';
 
-import { TripCover } from './TripCover';
+import { CoverText, TripCover } from './TripCover';
 import { openTripAlbum } from './tripNavigation';
 
 function CoverBadge({ icon, label }: { icon: IconName; label: string }) {
@@ -35,16 +35,16 @@ export function TripCard({ trip }: { trip: Trip }) {
       <Pressable
         role="button"
         onPress={() => openTripAlbum(trip.id)}
-        className={`justify-between gap-10 p-4 active:opacity-80 ${trip.coverPath ? 'min-h-[216px]' : 'min-h-[164px]'}`}
+        className={`justify-between active:opacity-80 ${trip.coverPath ? 'min-h-[216px]' : 'min-h-[164px]'}`}
       >
         <TripCover photoPath={trip.coverPath} size="thumbnail" />
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2 px-4 pt-4">
           {countdown && <CoverBadge icon="airplane" label={countdown} />}
           {uploadingCount > 0 && (
             <CoverBadge icon="cloud-upload-outline" label={`${uploadingCount} to upload`} />
           )}
         </View>
-        <View className="gap-0.5">
+        <CoverText endOpacity={0.85} className="gap-0.5 px-4 pb-4">
           <AppText variant="statistic" numberOfLines={2} maxFontSizeMultiplier={1.15}>
             {trip.title}
           </AppText>
@@ -52,7 +52,7 @@ export function TripCard({ trip }: { trip: Trip }) {
             {formatTripDates(trip)}
             {photoSummary}
           </AppText>
-        </View>
+        </CoverText>
       </Pressable>
       {!isSynced && (
         <View className="px-4 py-3">

@@ -1,9 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Photo } from '@/components/shared/Photo';
 import { colors, getTranslucentColor } from '@/constants/colors';
+
+const TEXT_SHADE_OPACITY = 0.52;
 
 interface TripCoverProps {
   photoPath: string | null;
@@ -13,11 +16,11 @@ interface TripCoverProps {
 function PlaceholderLandscape() {
   return (
     <LinearGradient
-      colors={[getTranslucentColor('trips', 0.55), getTranslucentColor('partner', 0.2)]}
+      colors={[getTranslucentColor('trips', 0.7), getTranslucentColor('partner', 0.45)]}
       style={{ flex: 1 }}
     >
       <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
-        <Circle cx={236} cy={78} r={22} fill={colors.textPrimary} opacity={0.85} />
+        <Circle cx={236} cy={68} r={20} fill={colors.textPrimary} />
         <Path d="M0 128Q70 84 150 118T360 104V240H0z" fill={colors.background} opacity={0.22} />
         <Path d="M0 150Q110 178 200 142T360 150V240H0z" fill={colors.background} opacity={0.3} />
       </Svg>
@@ -25,7 +28,7 @@ function PlaceholderLandscape() {
   );
 }
 
-/** Fills its parent with a trip's cover, fading into the background so that text can lie on it. */
+/** Fills its parent with a trip's cover, or with a drawing until the trip has a photo. */
 export function TripCover({ photoPath, size }: TripCoverProps) {
   return (
     <View aria-hidden className="absolute inset-0 bg-background">
@@ -34,15 +37,29 @@ export function TripCover({ photoPath, size }: TripCoverProps) {
       ) : (
         <PlaceholderLandscape />
       )}
+    </View>
+  );
+}
+
+interface CoverTextProps {
+  /** The shade's opacity at the lower edge; 1 blends the cover into the screen. */
+  endOpacity: number;
+  className: string;
+  children: ReactNode;
+}
+
+/** Text at the foot of a cover. Its shade grows with it, so any length is legible on any photo. */
+export function CoverText({ endOpacity, className, children }: CoverTextProps) {
+  const getShade = (opacity: number) => getTranslucentColor('background', opacity);
+  return (
+    <View>
       <LinearGradient
-        colors={[
-          getTranslucentColor('background', 0),
-          getTranslucentColor('background', 0.72),
-          getTranslucentColor('background', size === 'full' ? 1 : 0.9),
-        ]}
-        locations={[0.3, 0.72, 1]}
-        style={StyleSheet.absoluteFill}
+        colors={[getShade(0), getShade(0.16), getShade(TEXT_SHADE_OPACITY)]}
+        style={{ height: 64 }}
       />
+      <LinearGradient colors={[getShade(TEXT_SHADE_OPACITY), getShade(endOpacity)]}>
+        <View className={className}>{children}</View>
+      </LinearGradient>
     </View>
   );
 }

@@ -18,11 +18,11 @@ export async function seedDemoMemories({ coupleId, first, second, today }: Seede
   const getTripDate = (dayNumber: number) => addCalendarDays(today, dayNumber - 94);
   const yearAgo = subtractYears(today, 1);
   const mealPlans = [
+    [second, yearAgo, 'dinner'],
     [first, getTripDate(1), 'lunch'],
     [second, getTripDate(2), 'dinner'],
     [first, getTripDate(3), 'breakfast'],
     [second, getTripDate(4), 'lunch'],
-    [second, yearAgo, 'dinner'],
     [first, yearAgo, 'snack'],
   ] as const;
   const meals = mealPlans.map(([{ id }, date, mealType], index) =>

@@ -14,10 +14,10 @@ import type { Memory } from '@/types/memories';
 
 import { getMemoryIcon, MemoryThumbnail } from './MemoryThumbnail';
 
+/** Names the author of a memory that only one member made. */
 function describeMemory({ detail, authorIds }: Memory, scope: CoupleScope): string {
   const [authorId, otherAuthorId] = authorIds;
-  if (!authorId) return detail;
-  if (otherAuthorId) return `${detail} · Both of you`;
+  if (!authorId || otherAuthorId) return detail;
   const author = getMember(scope, authorId);
   return `${detail} · ${author.role === 'me' ? 'Me' : author.displayName}`;
 }

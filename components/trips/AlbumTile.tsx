@@ -38,7 +38,8 @@ export const AlbumTile = memo(function AlbumTile(props: AlbumTileProps) {
       <Photo photo={photo.path} className="absolute inset-0" />
       {photo.caption ? (
         <LinearGradient
-          colors={[getTranslucentColor('background', 0), getTranslucentColor('background', 0.85)]}
+          colors={[getTranslucentColor('background', 0), getTranslucentColor('background', 0.75)]}
+          locations={[0, 0.7]}
           style={{ paddingHorizontal: 8, paddingBottom: 6, paddingTop: 22 }}
         >
           <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>

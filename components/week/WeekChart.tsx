@@ -64,7 +64,7 @@ export function WeekChart({ week, previousWeek }: WeekRecap) {
         })}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1 border-t border-borderDefault pt-3">
-        <LegendEntry label={`${sumWeekMinutes(week)} min together`} />
+        <LegendEntry label={`${sumWeekMinutes(week)} min between you`} />
         <LegendEntry label={`${sumWeekMinutes(previousWeek)} the week before`} isPreviousWeek />
       </View>
     </View>

@@ -78,7 +78,7 @@ async function runExport(couple: Couple, user: User, signal: AbortSignal): Promi
   const { database, fileStore, exportFiles } = getServices();
   const exportedAt = Date.now();
   const fileName = `twofold-${toCalendarDate(exportedAt)}.zip`;
-  function setState(state: ExportState) {
+  function setState(state: Exclude<ExportState, { status: 'idle' }>) {
     if (signal.aborted) return;
     useExportStore.setState({ state });
     if (state.status === 'running' || openViewCount > 0) return;

@@ -51,6 +51,13 @@ test('a new export deletes the previous file', async () => {
   expect(exportFiles.fileNames).not.toContain('previous.zip');
 });
 
+test('signing out deletes the export file', async () => {
+  const { auth, exportFiles } = await startExport();
+  await act(auth.signOut);
+  await flushUpdates();
+  expect(exportFiles.fileNames.size).toBe(0);
+});
+
 test('a finished export can be removed from the phone', async () => {
   const { exportFiles } = await startExport();
   await pressButton('Remove from this phone');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryDatabase } from '@/dev/fakes/memoryDatabase';
 import { addCalendarDays } from '@/lib/domain/calendar';

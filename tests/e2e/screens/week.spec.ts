@@ -20,7 +20,7 @@ test('screens: our week', async ({ openPhone }) => {
   await checkScreen(phone, 'week-card');
 
   await openWeek(phone);
-  await expect(getVisibleText(phone, 'min together')).toBeVisible();
+  await expect(getVisibleText(phone, 'min between you')).toBeVisible();
   await checkScreen(phone, 'week');
 
   await getVisibleText(phone, 'Noodle Alley').scrollIntoViewIfNeeded();

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
+import { StatusBadge } from '@/components/places/StatusBadge';
 import { AppText } from '@/components/shared/AppText';
 import { Avatar } from '@/components/shared/Avatar';
 import { IconTile } from '@/components/shared/Icon';
-import { Pill } from '@/components/shared/Pill';
 import { Surface } from '@/components/shared/Surface';
-import { placeGradeLabels } from '@/lib/domain/placeGrade';
 import { describeWeek, NO_ACTIVITY } from '@/lib/domain/week';
 import { useCouple } from '@/lib/stores/coupleScope';
 import type { Member } from '@/types/account';
@@ -86,12 +85,7 @@ function SharedTotals({ week, previousWeek }: WeekRecap) {
           <AppText variant="secondary" className="shrink">
             {name}
           </AppText>
-          <View>
-            <Pill
-              label={placeGradeLabels[grade]}
-              color={grade === 'none' ? 'textSecondary' : 'meals'}
-            />
-          </View>
+          <StatusBadge status={grade} />
         </View>
       ))}
     </Surface>

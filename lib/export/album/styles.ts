@@ -10,7 +10,7 @@ export const albumStyles: Html = {
 :root{color-scheme:dark;${colorVariables.join('')}}
 *{box-sizing:border-box;margin:0}
 body{min-height:100vh;padding:0 24px 64px;color:var(--textPrimary);overflow-wrap:anywhere;
-  font:15px/1.45 Inter,-apple-system,'Segoe UI',Roboto,sans-serif;
+  font:15px/1.45 Inter,system-ui,sans-serif;
   background:linear-gradient(color-mix(in srgb,var(--hue) 19%,transparent),transparent 320px) no-repeat;
   background-color:var(--background)}
 body>*{max-width:920px;margin-inline:auto}

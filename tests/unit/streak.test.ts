@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCalendarDays, listDatesEndingOn } from '@/lib/domain/calendar';
 import { EMPTY_STREAK, getDisplayedStreak, updateStreakForDate } from '@/lib/domain/streak';

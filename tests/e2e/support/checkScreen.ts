@@ -58,10 +58,14 @@ export async function checkScreen(page, name) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (disabledRules) =>
-      window.axe.run({
-        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-        rules: Object.fromEntries(disabledRules.map((id) => [id, { enabled: false }])),
-      }),
+      // react-native-web removes the role of a modal that another one covers.
+      window.axe.run(
+        { exclude: ['[aria-modal]:not([role])'] },
+        {
+          runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+          rules: Object.fromEntries(disabledRules.map((id) => [id, { enabled: false }])),
+        },
+      ),
     WEB_ONLY_RULES,
   );
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
@@ -6,6 +6,7 @@ import {
   clampZoom,
   clusterPins,
   fitCamera,
+  getCoordinatesAtOffset,
   getScreenOffset,
   MAX_ZOOM,
 } from '@/lib/domain/mapGeometry';
@@ -37,6 +38,9 @@ const CLUSTER_RADIUS = 46;
 /** Keeps fitted pins clear of the edges and the zoom buttons. */
 const FIT_MARGIN = 72;
 
+/** The bottom part of the map that a selected pin's preview card may cover. */
+const PREVIEW_HEIGHT = 180;
+
 function MeasuredMap({ size, ...props }: MapCanvasProps & { size: MapSize }) {
   const { pins, focus, selectedId, onSelect, onPress } = props;
   const { MapView } = getServices();
@@ -49,12 +53,14 @@ function MeasuredMap({ size, ...props }: MapCanvasProps & { size: MapSize }) {
   const [initialCamera] = useState(fittedCamera);
   const [camera, setCamera] = useState(fittedCamera);
 
-  const { lat, lng, zoom } = fittedCamera;
-  const isMounted = useRef(false);
+  // Only a new focus moves the map. A new size, such as when a notice appears, does not.
+  const showFocus = useEffectEvent(() => mapRef.current?.moveCamera(fittedCamera));
+  const focusKey = focus.map(({ lat, lng }) => `${lat},${lng}`).join(' ');
+  const shownFocusKey = useRef(focusKey);
   useEffect(() => {
-    if (isMounted.current) mapRef.current?.moveCamera({ lat, lng, zoom });
-    isMounted.current = true;
-  }, [lat, lng, zoom]);
+    if (focusKey !== shownFocusKey.current) showFocus();
+    shownFocusKey.current = focusKey;
+  }, [focusKey]);
 
   // Quarter steps keep clusters steady during a pinch.
   const clusterZoom = Math.round(camera.zoom * 4) / 4;
@@ -71,7 +77,15 @@ function MeasuredMap({ size, ...props }: MapCanvasProps & { size: MapSize }) {
     }
     const nextPin =
       cluster[(cluster.findIndex(({ id }) => id === selectedId) + 1) % cluster.length];
-    if (nextPin) onSelect?.(nextPin.id);
+    if (!nextPin) return;
+    onSelect?.(nextPin.id);
+    if (getScreenOffset(nextPin, camera).y > size.height / 2 - PREVIEW_HEIGHT) {
+      const center = getCoordinatesAtOffset(
+        { x: 0, y: PREVIEW_HEIGHT / 2 },
+        { ...camera, ...nextPin },
+      );
+      mapRef.current?.moveCamera({ ...center, zoom: camera.zoom });
+    }
   }
 
   function createMarker(cluster: [Pin, ...Pin[]]): MapMarker {

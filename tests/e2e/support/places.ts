@@ -37,6 +37,7 @@ export async function verifyVisit(page, score) {
   await tapButton(page, 'Verify a visit');
   await fillVerification(page, score);
   await tapButton(page, 'Save');
+  await expect(page).toHaveURL(/\/places\//);
 }
 
 export async function choosePlaceOption(page, label) {

@@ -15,10 +15,20 @@ export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(date);
 }
 
+/** Creating a formatter is far slower than using one, and list rows ask for dates as they render. */
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function getDateInTimeZone(instant: Instant, timeZone: string): CalendarDate {
-  const [month, day, year] = new Date(instant)
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const dateFormat =
+    dateFormatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dateFormatsByTimeZone.set(timeZone, dateFormat);
+  const [month, day, year] = dateFormat.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 

@@ -55,7 +55,7 @@ export default function PairingScreen() {
         {Boolean(user.archivedCoupleIds?.length) && (
           <Notice
             icon="archive-outline"
-            message="You're no longer linked. Your shared records are archived in Settings."
+            message="You're no longer linked. Your records are in Settings."
             onPress={() => router.push('/settings')}
           />
         )}

@@ -22,12 +22,12 @@ export function AccountReview({ user }: { user: User }) {
   return (
     <AuthScreen
       title="it's yours now"
-      message={`${user.email} had a password but was never verified. To keep the account safe, we turned that password off and signed out every other phone.`}
+      message="This address was never verified, so we turned off its old password and signed out other phones."
       footer={
         <>
           <ErrorNotice message={submitError} />
           <ActionButton
-            label={scope ? 'Stay linked' : 'Continue'}
+            label={scope ? `Stay with ${scope.partner.displayName}` : 'Continue'}
             isDisabled={isSubmitting}
             onPress={() => finishAccountReview().catch(showErrorToast)}
           />

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { SettingsRow } from '@/components/settings/SettingsRow';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { useSubmit } from '@/components/shared/form/useSubmit';
 import { navigateBack } from '@/components/shared/navigateBack';
 import { ErrorNotice } from '@/components/shared/Notice';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { MAGIC_LINK_LIFETIME_MINUTES } from '@/lib/domain/account';
-import { useAccountStatus } from '@/lib/stores/accountStore';
+import { useAccountStatus, useAccountStore } from '@/lib/stores/accountStore';
 import { redeemMagicLink, signOut } from '@/lib/stores/authActions';
 import { getFirstRoute } from '@/lib/stores/firstRoute';
 import type { MagicLinkResult } from '@/types/account';
@@ -33,6 +35,7 @@ const refusalTexts = {
 /** Redeems `token` once on mount, then leaves or says why it could not. */
 export function MagicLinkRedemption({ token }: { token: string }) {
   const isSignedIn = useAccountStatus() !== 'signedOut';
+  const currentEmail = useAccountStore(({ user, authUser }) => (user ?? authUser)?.email);
   const [result, setResult] = useState<MagicLinkResult>();
   const { submit, isSubmitting, submitError } = useSubmit(async () => {
     if (result?.status === 'otherAccount' && isSignedIn && !(await signOut())) return;
@@ -54,7 +57,7 @@ export function MagicLinkRedemption({ token }: { token: string }) {
     return (
       <AuthScreen
         title="switch account?"
-        message={`This link is for ${result.email}, but you're signed in with another address.`}
+        message="This link is for another address."
         footer={
           <>
             <ErrorNotice message={submitError} />
@@ -62,7 +65,12 @@ export function MagicLinkRedemption({ token }: { token: string }) {
             <ActionButton variant="text" label="Not now" onPress={navigateBack} />
           </>
         }
-      />
+      >
+        <SettingsGroup>
+          <SettingsRow icon="person" title="Signed in as" subtitle={currentEmail} />
+          <SettingsRow icon="link" color="partner" title="Switch to" subtitle={result.email} />
+        </SettingsGroup>
+      </AuthScreen>
     );
   }
   if (result && result.status !== 'redeemed') {

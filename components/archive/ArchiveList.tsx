@@ -26,11 +26,10 @@ function ArchiveFrame({
 }: ArchiveFrameProps & { children: ReactElement }) {
   return (
     <Screen hue={section.color} edges={['top', 'bottom']}>
-      <TitleBar title={title ?? section.name} navigation="back">
-        <View>
-          <Pill icon="archive" label="Archive" />
-        </View>
-      </TitleBar>
+      <TitleBar title={title ?? section.name} navigation="back" />
+      <View className="px-6 pb-3">
+        <Pill icon="archive" label="Read-only archive" />
+      </View>
       {children}
     </Screen>
   );

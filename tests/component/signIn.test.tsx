@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { pressControl, stubCallable, typeText } from './support/account';
@@ -12,6 +13,11 @@ function openLink(status, ...results) {
     status,
     prepare: stubCallable('redeemMagicLink', ...results),
   });
+}
+
+async function receiveLink() {
+  act(() => router.navigate('/magic-link?token=new'));
+  await flushUpdates();
 }
 
 test('a signed-out user who opens Settings gets the sign-in screen', async () => {
@@ -70,6 +76,30 @@ test.each([
   expect(screen.getByDisplayValue(email)).toBeOnTheScreen();
 });
 
+test('a link that arrives on the request screen signs in', async () => {
+  await renderApp('/email-link', {
+    ...signedOut,
+    prepare: stubCallable('redeemMagicLink', REDEEMED),
+  });
+  await receiveLink();
+  expect(screen).toHavePathname('/welcome');
+});
+
+test('a resent link that arrives on the error screen signs in', async () => {
+  await openLink('signedOut', { status: 'expired', email }, REDEEMED);
+  await receiveLink();
+  expect(screen).toHavePathname('/welcome');
+});
+
+test('a link that confirms a deletion returns to that screen', async () => {
+  const { auth } = await renderApp('/settings/delete-account', {
+    prepare: stubCallable('redeemMagicLink', REDEEMED),
+  });
+  auth.fetchSignInDetails.mockResolvedValue({ hasPassword: false, signedInAt: Date.now() });
+  await receiveLink();
+  expect(screen.getByText(`Confirmed as ${email}`)).toBeOnTheScreen();
+});
+
 test('an unknown link offers a new one', async () => {
   await openLink('signedOut', { status: 'unknown' });
   expect(screen.getByRole('button', { name: 'Send a new link' })).toBeOnTheScreen();
@@ -107,7 +137,7 @@ describe('an account that needs a review', () => {
 
   test('opens Home once the user stays linked', async () => {
     await renderApp('/', { prepare });
-    await pressControl('Stay linked');
+    await pressControl('Stay with Jun');
     expect(screen).toHavePathname('/');
   });
 });

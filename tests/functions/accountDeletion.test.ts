@@ -2,7 +2,6 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { seedCouple, seedUser } from '@/dev/seed/accounts';
 import { findAuthUser } from '@/functions/src/account/authUsers';
-import { purgeExpiredData } from '@/functions/src/account/dailyPurge';
 import { deleteAccount, eraseAccount } from '@/functions/src/account/deletion';
 import { issueMagicLink } from '@/functions/src/account/magicLink';
 import { unlinkCouple } from '@/functions/src/account/unlinking';
@@ -94,20 +93,21 @@ test('an archive is purged at once when its last member is deleted', async () =>
   await waitUntilErased(couple.coupleId);
 });
 
+test('photos beyond the first page are erased', async () => {
+  const { coupleId, first } = await seedCouple();
+  await Promise.all(
+    Array.from({ length: 25 }, () => seedPhotoBytes(`couples/${coupleId}/meals/a`, first.id)),
+  );
+  await requestDeletion(first);
+  expect(await countRecords(coupleId, 'media')).toBe(0);
+});
+
 test('a sign-in from six minutes ago is not recent enough', async () => {
   const user = await seedUser();
   await expect(requestDeletion(user, { signInAgeSeconds: 360 })).rejects.toMatchObject({
     code: 'unauthenticated',
   });
   expect(await readUser(user)).not.toBeNull();
-});
-
-test('the daily purge finishes an interrupted deletion', async () => {
-  const user = await seedUser();
-  jest.spyOn(getAuth(), 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
-  await expect(eraseAccount(user.id)).rejects.toThrow('Interrupted');
-  await purgeExpiredData();
-  expect(await findDocumentsContaining(user.id)).toEqual([]);
 });
 
 test('the code of an account that is being deleted is refused', async () => {

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { seedCouple } from '@/dev/seed/accounts';
 import { seedRecords } from '@/dev/seed/records';
 import { createWorkoutFields } from '@/dev/seed/workouts';
+import { unlinkCouple } from '@/functions/src/account/unlinking';
 import { getCoupleCollection, getDocument } from '@/functions/src/shared/firestore';
 import { createPhotoPath, getThumbnailPath } from '@/lib/domain/mediaPath';
 import { getRecordPath } from '@/lib/domain/paths';
+
+import { DAY_MS } from './accounts';
+import { connectAs } from './clients';
 
 export async function seedPhotoBytes(recordPath, ownerId) {
   const photoPath = createPhotoPath(recordPath, ownerId, randomUUID());
@@ -74,4 +79,13 @@ export async function seedCoupleHistory(couple) {
 
 export async function countRecords(coupleId, collection) {
   return (await getCoupleCollection(coupleId, collection).get()).size;
+}
+
+/** A couple with one message, unlinked `dayCount` days ago, and the first member's client. */
+export async function seedArchive(dayCount) {
+  const couple = await seedCouple();
+  const message = { senderId: couple.first.id, kind: 'text', body: 'Hi', sentAt: Date.now() };
+  await seedRecords(couple.coupleId, 'messages', [message]);
+  await unlinkCouple(couple.coupleId, Date.now() - dayCount * DAY_MS);
+  return { ...couple, client: await connectAs(couple.first) };
 }

@@ -1,3 +1,4 @@
+import { initializeAdminApp } from '@/dev/adminApp';
 import { seedCouple, seedUser } from '@/dev/seed/accounts';
 import { seedDemoHistory } from '@/dev/seed/seedDemoData';
 import { issueMagicLink } from '@/functions/src/account/magicLink';
@@ -32,6 +33,7 @@ test('screens: signing in', async ({ openPhone }) => {
 });
 
 test('screens: magic link', async ({ openPhone }) => {
+  initializeAdminApp();
   const address = createEmail();
   const phone = await openPhone();
   await phone.goto(`/magic-link?token=${await issueMagicLink(address, 0)}`);

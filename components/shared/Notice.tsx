@@ -21,7 +21,7 @@ export function Notice({ icon, message, color = 'textSecondary', onPress }: Noti
       style={{ backgroundColor: getTranslucentColor(color, 0.12) }}
     >
       <Icon name={icon} color={color} size={18} />
-      <AppText variant="secondary" color={color} className="flex-1">
+      <AppText variant="secondary" color={color} className="min-w-0 flex-1">
         {message}
       </AppText>
       {onPress && <Icon name="chevron-forward" color={color} size={16} />}

@@ -14,7 +14,6 @@ import { CalorieFigure, macroColors } from './NutritionFigures';
 function MemberTotals({ member, meals }: { member: Member; meals: Meal[] }) {
   const countedAmounts = meals.flatMap((meal) => getNutrition(meal) ?? []);
   const totals = sumAmounts(countedAmounts);
-  const mealCountText = formatCount(meals.length, 'meal');
   return (
     <View testID={`totals-${member.role}`} className="flex-1 gap-1 p-3.5">
       <View className="flex-row items-center gap-2">
@@ -25,7 +24,7 @@ function MemberTotals({ member, meals }: { member: Member; meals: Meal[] }) {
       </View>
       {countedAmounts.length === 0 ? (
         <AppText variant="caption" color="textTertiary" className="my-auto pt-1">
-          {meals.length === 0 ? 'Nothing logged' : `${mealCountText}, no numbers`}
+          {meals.length === 0 ? 'Nothing logged' : 'No numbers yet'}
         </AppText>
       ) : (
         <>
@@ -47,7 +46,7 @@ function MemberTotals({ member, meals }: { member: Member; meals: Meal[] }) {
           </View>
           {countedAmounts.length < meals.length && (
             <AppText variant="caption" color="textTertiary">
-              From {countedAmounts.length} of {mealCountText}
+              From {countedAmounts.length} of {formatCount(meals.length, 'meal')}
             </AppText>
           )}
         </>
@@ -56,10 +55,11 @@ function MemberTotals({ member, meals }: { member: Member; meals: Meal[] }) {
   );
 }
 
-/** Each partner's calories and macros over `meals`. */
+/** Each partner's calories and macros over `meals`; nothing until one of them has numbers. */
 export function DayTotals({ meals }: { meals: Meal[] }) {
   const { me, partner } = useCouple();
   const getMealsOf = (member: Member) => meals.filter(({ userId }) => userId === member.id);
+  if (!meals.some(getNutrition)) return null;
   return (
     <Surface className="flex-row">
       <MemberTotals member={me} meals={getMealsOf(me)} />

@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { playSelectionHaptic } from '@/components/shared/haptics';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
+import { SCREEN_CONTENT_STYLE } from '@/components/shared/Screen';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -17,6 +18,7 @@ import { getServices } from '@/lib/services/registry';
 import type { CalendarDate } from '@/types/records';
 
 const WEEK_LENGTH = 7;
+const DAY_WIDTH = 44;
 
 interface MealDayPickerProps {
   date: CalendarDate;
@@ -41,7 +43,8 @@ function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps) {
       aria-label={formatCalendarDate(date, 'EEEE, MMMM d')}
       aria-checked={isSelected}
       onPress={onPress}
-      className="flex-1 items-center active:opacity-70"
+      className="items-center active:opacity-70"
+      style={{ width: DAY_WIDTH }}
     >
       <View className={`w-10 items-center rounded-[18px] py-1.5 ${isSelected ? 'bg-accent' : ''}`}>
         <AppText variant="caption" color={isSelected ? 'onAccent' : 'textSecondary'}>
@@ -58,6 +61,7 @@ function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps) {
 /** A strip of seven days, arrows that move it by a week, and the phone's calendar for any date. */
 export function MealDayPicker({ date, today, latestDate, onChange }: MealDayPickerProps) {
   const { DatePicker } = getServices();
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_CONTENT_STYLE.paddingHorizontal;
   const weekIndex = Math.floor(countDaysBetween(date, latestDate) / WEEK_LENGTH);
   const lastStripDate = addCalendarDays(latestDate, -weekIndex * WEEK_LENGTH);
 
@@ -99,8 +103,13 @@ export function MealDayPicker({ date, today, latestDate, onChange }: MealDayPick
           />
         </View>
       </View>
-      {/* Extends into the gutters, so that each day is 44 points wide on the narrowest phone. */}
-      <View role="radiogroup" aria-label="Days" className="-mx-[18px] flex-row">
+      {/* On a narrow phone the strip extends into the gutters, so that no day shrinks. */}
+      <View
+        role="radiogroup"
+        aria-label="Days"
+        className="flex-row justify-between self-center"
+        style={{ width: Math.max(contentWidth, WEEK_LENGTH * DAY_WIDTH) }}
+      >
         {listDatesEndingOn(lastStripDate, WEEK_LENGTH).map((stripDate) => (
           <DayButton
             key={stripDate}

@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ChoiceChips } from '@/components/shared/form/ChoiceChips';
-import { Field } from '@/components/shared/form/Field';
 import { FormScreen } from '@/components/shared/form/FormScreen';
 import { PhotoField } from '@/components/shared/form/PhotoField';
 import { FormTextField } from '@/components/shared/form/TextField';
@@ -14,8 +12,6 @@ import { parseCalendarDate, toCalendarDate } from '@/lib/domain/calendar';
 import { MAX_NOTE_LENGTH } from '@/lib/domain/fieldSchemas';
 import {
   createMealSchema,
-  MEAL_TYPES,
-  mealTypeLabels,
   suggestMealType,
   toDeviceClockInstant,
   type MealInput,
@@ -24,13 +20,12 @@ import { useCouple } from '@/lib/stores/coupleScope';
 import { requestAnalysisConsent } from '@/lib/stores/mealAnalysisStore';
 import { createMeal, selectMealDate, updateMeal, useMealViewStore } from '@/lib/stores/mealStore';
 import { getCurrentUser } from '@/lib/stores/profile';
-import type { Meal } from '@/types/meals';
+import type { Meal, MealType } from '@/types/meals';
 import type { PhotoValue } from '@/types/media';
 import type { Instant } from '@/types/records';
 
 import { MealTimeFields } from './MealTimeFields';
-
-const TYPE_CHOICES = MEAL_TYPES.map((value) => ({ value, label: mealTypeLabels[value] }));
+import { MealTypeField } from './MealTypeField';
 
 const photoSchema = z.custom<PhotoValue>().refine(Boolean, 'Add a photo of your meal.');
 
@@ -62,6 +57,7 @@ export function MealForm({ existing }: { existing?: Meal }) {
   });
   const { control } = form;
   const photo = useController({ control, name: 'photo' });
+  const mealType = useController({ control, name: 'mealType' });
   const time = useController({ control, name: 'time' });
   const newPhoto = typeof photo.field.value === 'string' ? null : photo.field.value;
 
@@ -69,7 +65,12 @@ export function MealForm({ existing }: { existing?: Meal }) {
 
   function changeTime(instant: Instant) {
     time.field.onChange(instant);
-    if (!isTypeChosen) form.setValue('mealType', suggestMealType(instant));
+    if (!isTypeChosen) mealType.field.onChange(suggestMealType(instant));
+  }
+
+  function chooseMealType(value: MealType) {
+    setIsTypeChosen(true);
+    mealType.field.onChange(value);
   }
 
   async function saveMeal({ photo: _photo, ...input }: MealInput & { photo: PhotoValue }) {
@@ -101,29 +102,13 @@ export function MealForm({ existing }: { existing?: Meal }) {
           error={photo.fieldState.error?.message}
         />
       )}
-      <Field label="Meal">
-        <Controller
-          control={control}
-          name="mealType"
-          render={({ field }) => (
-            <ChoiceChips
-              label="Meal"
-              choices={TYPE_CHOICES}
-              value={field.value}
-              onChange={(mealType) => {
-                setIsTypeChosen(true);
-                field.onChange(mealType);
-              }}
-            />
-          )}
-        />
-      </Field>
+      <MealTypeField value={mealType.field.value} onChange={chooseMealType} />
       <FormTextField
         control={control}
         name="note"
         label="Note"
         hint="Optional"
-        placeholder="Anything the photo doesn't show, like “I ate half”"
+        placeholder="Anything the photo doesn't show"
         characterLimit={MAX_NOTE_LENGTH}
         multiline
       />

@@ -22,12 +22,12 @@ export const macroColors: Record<Macro, ColorName> = {
 
 export function CalorieFigure({ kcal }: { kcal: number }) {
   return (
-    <AppText variant="statistic">
-      {kcal.toLocaleString('en-US')}
-      <AppText variant="caption" color="textSecondary" style={{ letterSpacing: 0 }}>
-        {' kcal'}
+    <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <AppText variant="statistic">{kcal.toLocaleString('en-US')}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        kcal
       </AppText>
-    </AppText>
+    </View>
   );
 }
 

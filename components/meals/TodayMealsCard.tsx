@@ -6,7 +6,8 @@ import { Skeleton } from '@/components/shared/Skeleton';
 import { SummaryRow } from '@/components/shared/SummaryRow';
 import { Surface } from '@/components/shared/Surface';
 import { formatCalendarDate } from '@/lib/domain/calendar';
-import { describeMeal } from '@/lib/domain/meals';
+import { mealTypeLabels } from '@/lib/domain/meals';
+import { getNutrition } from '@/lib/domain/nutrition';
 import { formatCount } from '@/lib/domain/text';
 import { useToday } from '@/lib/stores/clockStore';
 import { useIsOnline } from '@/lib/stores/connectionStore';
@@ -49,7 +50,8 @@ export function TodayMealsCard() {
         : { title: "Today's meals", subtitle: 'Not loaded yet' };
     }
     const title = `${formatCount(meals.length, 'meal')} today`;
-    if (!isLongDistance) return { title, subtitle: `Latest: ${describeMeal(latestMeal)}` };
+    const latestName = getNutrition(latestMeal)?.dishes[0] ?? mealTypeLabels[latestMeal.mealType];
+    if (!isLongDistance) return { title, subtitle: `Latest: ${latestName}` };
     const ownCount = meals.filter(({ userId }) => userId === me.id).length;
     const lines = [
       `Your ${formatCalendarDate(today, 'EEEE')}: ${ownCount}`,

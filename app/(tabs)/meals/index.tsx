@@ -74,7 +74,7 @@ export default function MealsScreen() {
             onPress={() => selectMealDate(partnerToday)}
           />
         )}
-        {list.records.length > 0 && list.status === 'ready' && <DayTotals meals={list.records} />}
+        {list.status === 'ready' && <DayTotals meals={list.records} />}
         {list.records.map((meal) => (
           <MealCard key={meal.id} meal={meal} author={getMember(scope, meal.userId)} />
         ))}

@@ -13,7 +13,7 @@ import {
   tapButton,
   test,
 } from '../support/fixtures';
-import { chooseMealAction, openMealForm, seedMeals } from '../support/meals';
+import { openMealForm, seedMeals } from '../support/meals';
 
 test('screens: meals with history', async ({ openPhone, couple }) => {
   await seedMealHistory(couple, 8, 8);
@@ -94,7 +94,10 @@ test('screens: meals across time zones, with long and Korean text', async ({ ope
   await phone.getByText('Corrected from').scrollIntoViewIfNeeded();
   await checkScreen(phone, 'meals-corrected');
 
-  await chooseMealAction(phone, 'Correct dishes and numbers');
+  await tapButton(phone, 'Options for lunch');
+  await checkScreen(phone, 'meal-options');
+
+  await tapButton(phone, 'Correct dishes and numbers');
   await getField(phone, 'Calories').fill('lots');
   await tapButton(phone, 'Save');
   await expect(phone.getByText('Enter just a number')).toBeVisible();

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { useSubmit } from '@/components/shared/form/useSubmit';
 import { ErrorNotice } from '@/components/shared/Notice';
-import { requestAnalysisConsent, retryAnalysis } from '@/lib/stores/mealAnalysisStore';
-import { analyzeSkippedMeal } from '@/lib/stores/mealStore';
+import { requestAnalysis } from '@/lib/stores/mealAnalysisStore';
 import type { AnalysisState, Meal } from '@/types/meals';
 
 import { openMealEditor } from './mealNavigation';
@@ -13,10 +12,7 @@ import { openMealEditor } from './mealNavigation';
 export function AnalysisActions({ meal, state }: { meal: Meal; state: AnalysisState }) {
   const isFailed = state.kind === 'failed';
   const canAnalyze = isFailed ? state.remainingRetryCount > 0 : state.kind !== 'noFood';
-  const { submit, submitError } = useSubmit(async () => {
-    if (isFailed) await retryAnalysis(meal);
-    else if (await requestAnalysisConsent()) await analyzeSkippedMeal(meal);
-  });
+  const { submit, submitError } = useSubmit(() => requestAnalysis(meal));
   return (
     <>
       <ErrorNotice message={submitError} />

@@ -16,10 +16,6 @@ export function createAnalysisJob(meal: Pick<Meal, 'coupleId' | 'photoPath' | 'a
   return { name: 'analyzeMeal', input };
 }
 
-export function retryAnalysis(meal: Meal): Promise<void> {
-  return queueJob(meal.documentPath, `Analyze ${meal.mealType}`, createAnalysisJob(meal));
-}
-
 /** Asks unless the user has already consented, and stores the answer. Resolves with it. */
 export async function requestAnalysisConsent(): Promise<boolean> {
   if (getCurrentUser()?.mealAnalysisConsent) return true;
@@ -32,6 +28,12 @@ export async function requestAnalysisConsent(): Promise<boolean> {
   });
   await updateProfile({ mealAnalysisConsent });
   return mealAnalysisConsent;
+}
+
+/** Queues the meal's next attempt, unless the user declines consent. */
+export async function requestAnalysis(meal: Meal): Promise<void> {
+  if (!(await requestAnalysisConsent())) return;
+  await queueJob(meal.documentPath, `Analyze ${meal.mealType}`, createAnalysisJob(meal));
 }
 
 /** Renders again at `deadline`, which the minute clock would miss by up to a minute. */

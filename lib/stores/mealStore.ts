@@ -102,33 +102,21 @@ export function createMeal(
   );
 }
 
-function createUpdate(meal: Meal, fields: FieldValues) {
-  return {
-    kind: 'update' as const,
-    path: meal.documentPath,
-    fields: { ...fields, updatedAt: Date.now() },
-    serverTimeFields: ['updatedAt'],
-  };
+function queueMealUpdate(meal: Meal, changedFields: FieldValues, label: string): Promise<void> {
+  const fields = { ...changedFields, updatedAt: Date.now() };
+  return queueChange(
+    { kind: 'update', path: meal.documentPath, fields, serverTimeFields: ['updatedAt'] },
+    { label },
+  );
 }
 
 export function updateMeal(meal: Meal, { time, ...input }: MealInput): Promise<void> {
-  const label = mealTypeLabels[input.mealType];
-  return queueChange(createUpdate(meal, { ...input, ...time }), { label });
+  return queueMealUpdate(meal, { ...input, ...time }, mealTypeLabels[input.mealType]);
 }
 
 /** A `null` correction brings back the analysis. */
 export function correctMeal(meal: Meal, correction: Nutrition | null): Promise<void> {
-  const label = `${mealTypeLabels[meal.mealType]} numbers`;
-  return queueChange(createUpdate(meal, { correction }), { label });
-}
-
-/**
- * Requests an analysis that must not overtake a queued change of consent. A job waits only for its
- * own record's changes, so it follows an empty update, which is behind the consent in its queue.
- */
-export function analyzeSkippedMeal(meal: Meal): Promise<void> {
-  const label = `Analyze ${meal.mealType}`;
-  return queueChange(createUpdate(meal, {}), { label, job: createAnalysisJob(meal) });
+  return queueMealUpdate(meal, { correction }, `${mealTypeLabels[meal.mealType]} numbers`);
 }
 
 export function deleteMeal(meal: Meal): Promise<void> {

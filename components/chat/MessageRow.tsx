@@ -60,7 +60,7 @@ function BubbleContent({ message, isOwn, isSynced, onLongPress }: BubbleContentP
   }
   const ownBackground = isSynced ? 'bg-accent' : 'bg-accent/75';
   return (
-    <View className={`min-w-11 px-3.5 py-2.5 ${isOwn ? ownBackground : 'bg-textPrimary/10'}`}>
+    <View className={`min-w-11 px-3.5 py-2.5 ${isOwn ? ownBackground : 'bg-partner/15'}`}>
       <MessageText text={text} isOwn={isOwn} onLongPress={onLongPress} />
     </View>
   );

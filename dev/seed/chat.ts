@@ -10,16 +10,20 @@ import { seedPhoto, seedRecords } from './records';
 
 const MINUTE_MS = 60_000;
 
-const HISTORY_TEXTS = [
-  'On my way',
-  'Miss you already',
-  'Did you eat yet?',
-  'Running ten minutes late, order for me',
-  'That was the best walk we have had all winter. Same route on Sunday, and coffee after?',
-  '오늘도 수고했어',
-  'Good night ❤️',
-  'Can you pick up tangerines?',
+/** Each exchange is one sitting, in which the partners take turns. */
+const EXCHANGES = [
+  ['Did you eat yet?', 'Just a coffee so far', 'That is not lunch', 'Fine, fine. Going now'],
+  ['Running ten minutes late, order for me', 'The usual?', 'With extra pickles', 'Done'],
+  ['오늘도 수고했어', '너도! 얼른 자', 'Good night ❤️', 'Sleep well'],
+  ['Can you pick up tangerines?', 'How many?', 'More than last time', 'A whole box it is'],
+  [
+    'That was the best walk we have had all winter. Same route on Sunday, and coffee after?',
+    'Yes, if we start after nine',
+    'Half past eight',
+    'Deal',
+  ],
 ];
+const EXCHANGE_LENGTH = 4;
 
 /** Each entry is `[minutes ago, sender, content]`. */
 const DEMO_MESSAGES: [number, 'first' | 'second', Partial<Message>][] = [
@@ -55,12 +59,13 @@ export async function seedMessageHistory(
   endAt = Date.now(),
 ) {
   const random = createRandom(messageCount);
+  const texts = EXCHANGES.flat().reverse();
   let sentAt = endAt;
   const messages = Array.from({ length: messageCount }, (_, index) => {
-    const isAfterPause = index % 9 === 8;
-    sentAt -= (isAfterPause ? random.getInteger(300, 620) : random.getInteger(1, 4)) * MINUTE_MS;
-    const body = random.getElement(HISTORY_TEXTS);
-    return createMessageFields(coupleId, random.getElement([first, second]).id, { body, sentAt });
+    const isLastOfExchange = index % EXCHANGE_LENGTH === 0;
+    sentAt -= (isLastOfExchange ? random.getInteger(90, 320) : random.getInteger(1, 4)) * MINUTE_MS;
+    const sender = (index + Math.floor(index / EXCHANGE_LENGTH)) % 2 === 0 ? first : second;
+    return createMessageFields(coupleId, sender.id, { body: texts[index % texts.length], sentAt });
   }).reverse();
   await seedRecords(coupleId, 'messages', messages);
   return messages;

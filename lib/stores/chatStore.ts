@@ -66,7 +66,7 @@ async function queueMessage(
       fields: { ...content, senderId: getUserId(), sentAt: Date.now(), readAt: null },
       serverTimeFields: ['sentAt'],
     },
-    { label: photo ? 'Photo message' : `Message: ${describeMessage(content)}`, photo },
+    { label: photo ? 'Photo message' : `“${describeMessage(content)}”`, photo },
   );
   void requestNotificationPermission();
 }

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { Linking, Modal } from 'react-native';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { requestCall } from '@/lib/stores/callActions';
 
 import { createMessage, sendMessage, typeMessage } from './support/chat';
-import { flushUpdates, renderApp, setOffline } from './support/renderApp';
+import { chooseSheetAction, pressButton } from './support/interactions';
+import { renderApp, setOffline } from './support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/lib/stores/callActions', () => ({
@@ -21,16 +22,12 @@ const renderChatInMode = (mode) =>
 
 async function selectAction(text, name) {
   fireEvent(screen.getByText(text), 'longPress');
-  fireEvent.press(screen.getByRole('button', { name }));
-  // iOS runs the action once the sheet has left the screen.
-  for (const modal of screen.UNSAFE_getAllByType(Modal)) modal.props.onDismiss?.();
-  await flushUpdates();
+  await chooseSheetAction(name);
 }
 
 test('an empty chat offers a greeting', async () => {
   await renderApp('/chat');
-  fireEvent.press(screen.getByRole('button', { name: 'Say hello' }));
-  await flushUpdates();
+  await pressButton('Say hello');
   expect(screen.getByLabelText('You: 👋')).toBeOnTheScreen();
 });
 
@@ -53,12 +50,11 @@ test('a message sent offline is pending', async () => {
 
 test('a refused message can be retried', async () => {
   const { database } = await renderApp('/chat');
-  database.setMode('refusing', '/messages/');
+  act(() => database.setMode('refusing', '/messages/'));
   await sendMessage('Hello');
-  database.setMode('online', '/messages/');
+  act(() => database.setMode('online', '/messages/'));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await flushUpdates();
+  await pressButton('Retry');
 
   expect([...database.records.values()]).toContainEqual(expect.objectContaining({ body: 'Hello' }));
 });

@@ -5,6 +5,7 @@ import { signOut } from '@/lib/stores/authActions';
 import { requestNotificationPermission, unregisterPush } from '@/lib/stores/pushRegistration';
 
 import { createMessage, receiveDocument, sendMessage, setAppState } from './support/chat';
+import { pressButton } from './support/interactions';
 import { flushUpdates, renderApp, setOffline } from './support/renderApp';
 
 const deviceToken = { token: 'token', platform: 'ios' };
@@ -94,8 +95,7 @@ describe('taps', () => {
 
   test('a tap while another screen covers the tabs mounts no second set of tabs', async () => {
     const { notificationClient } = await renderWithDevice('/');
-    fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
-    await flushUpdates();
+    await pressButton('Settings');
 
     act(() => notificationClient.tapNotification('/chat'));
     await flushUpdates();

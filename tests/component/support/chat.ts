@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
+import { pressButton } from './interactions';
 import { COUPLE_ID, flushUpdates } from './renderApp';
 
 /** An unread text message from the partner. */
@@ -21,8 +22,7 @@ export function typeMessage(text) {
 
 export async function sendMessage(text) {
   typeMessage(text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-  await flushUpdates();
+  await pressButton('Send');
 }
 
 export async function setAppState(state) {

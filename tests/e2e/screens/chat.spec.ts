@@ -55,7 +55,7 @@ test('screens: a new chat with a long name in another time zone', async ({ openP
   );
   await sendMessage(phone, '좋아! 일곱 시에 만나');
   await expect(getVisibleText(phone, 'Not sent', { exact: true })).toBeVisible();
-  await phone.getByRole('button', { name: /^Not sent: / }).waitFor({ state: 'hidden' });
+  await getVisibleText(phone, 'Not sent: ').waitFor({ state: 'hidden' });
   await getField(phone, 'Message').fill('사랑해 '.repeat(501));
   await expect(phone.getByText('Too long to send')).toBeVisible();
   await checkScreen(phone, 'chat-errors');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeMessage, messageBodySchema } from '@/lib/domain/chat';
 import { isEmojiOnly, splitLinks } from '@/lib/domain/messageText';

@@ -1,5 +1,5 @@
 /** @jest-environment ./tests/support/losAngelesEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCalendarDays } from '@/lib/domain/calendar';
 import { calculateDayCount } from '@/lib/domain/dayCount';

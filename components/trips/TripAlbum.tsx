@@ -19,6 +19,8 @@ import { ImportProgress } from './ImportProgress';
 
 /** Android's photo picker rejects a higher limit. */
 const MAX_SELECTION_COUNT = 100;
+/** About one row beyond each edge of the screen, because every mounted tile fetches a thumbnail. */
+const DRAW_DISTANCE = 110;
 const COVER_HEIGHT_FRACTION = 0.36;
 /** The toolbar turns opaque before the title, at the foot of the cover, slides under it. */
 const TITLE_CLEARANCE = 150;
@@ -44,6 +46,7 @@ export function TripAlbum({ trip }: { trip: Trip }) {
     <Screen hue="background" edges={[]}>
       <FlashList
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { chooseSheetAction, pressButton } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline } from './support/renderApp';
@@ -124,7 +124,7 @@ describe('the viewer', () => {
   test('stays on its photo when an earlier one is removed', async () => {
     const { database } = await renderAlbum(['partner', 'me', 'partner']);
     await pressButton('Photo 2');
-    database.deleteDocument(`couples/${COUPLE_ID}/tripPhotos/0`);
+    act(() => database.deleteDocument(`couples/${COUPLE_ID}/tripPhotos/0`));
     await flushUpdates();
     expect(screen.getByRole('button', { name: 'Add caption' })).toBeOnTheScreen();
   });

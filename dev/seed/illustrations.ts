@@ -1,18 +1,8 @@
 // Demo photos, drawn as 1280 × 960 SVG. Equal seeds give equal pictures.
-import { createRandom, type Random } from './random';
+import { dishDrawings } from './dishes';
+import { createRandom } from './random';
 
 const TABLE_COLORS = ['#6F4D3B', '#3E4C44', '#8EA3A8', '#B98A64', '#4A4560', '#A65B4B'];
-const FOOD_COLORS = [
-  '#9BC53D',
-  '#C93C3C',
-  '#E2643C',
-  '#5B9A45',
-  '#F0B040',
-  '#8A4B2A',
-  '#B8324F',
-  '#EBD9A7',
-  '#54509B',
-];
 
 /** Sky top, horizon, then three ridges from far to near. */
 const LANDSCAPE_PALETTES = [
@@ -28,39 +18,17 @@ function wrapSvg(content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1280" height="960">${content}</svg>`;
 }
 
-function drawIngredient(random: Random, angle: number, color: string): string {
-  const [width, height] = random.getElement([
-    [40, 14],
-    [24, 22],
-    [32, 18],
-  ]);
-  return Array.from({ length: 22 }, () => {
-    const distance = random.getInteger(125, 255);
-    const rotation = angle + random.getInteger(-20, 20);
-    return `<ellipse transform="translate(610 480) rotate(${rotation}) translate(${distance}) rotate(${random.getInteger(-35, 35)})"
-      rx="${width}" ry="${height}" fill="${color}" stroke="#0002" stroke-width="2"/>`;
-  }).join('');
-}
-
-export function drawMeal(seed: number): string {
+/** Draws the dish or restaurant `name`; without one, `seed` chooses the dish too. */
+export function drawMeal(seed: number, name = ''): string {
   const random = createRandom(seed);
-  const ingredientCount = random.getInteger(4, 6);
-  const firstColorIndex = random.getInteger(0, FOOD_COLORS.length - 1);
-  const ingredients = Array.from({ length: ingredientCount }, (_, index) =>
-    drawIngredient(
-      random,
-      (index * 360) / ingredientCount,
-      FOOD_COLORS[(firstColorIndex + index) % FOOD_COLORS.length] ?? '',
-    ),
-  );
+  const dish =
+    dishDrawings.find(({ pattern }) => pattern.test(name)) ?? random.getElement(dishDrawings);
   return wrapSvg(`
     <rect width="1280" height="960" fill="${random.getElement(TABLE_COLORS)}"/>
-    <circle cx="634" cy="508" r="385" fill="#0004"/>
-    <circle cx="610" cy="480" r="385" fill="#F7F3EC"/>
-    <circle cx="610" cy="480" r="325" fill="${random.getElement(['#F1E8D6', '#E9C982', '#EFE3DA'])}"/>
-    ${ingredients.join('')}
-    <circle cx="610" cy="480" r="100" fill="#FFF"/><circle cx="610" cy="480" r="48" fill="#F5A623"/>
-    <path d="M1085 90l38 790M1140 90l18 790" stroke="#D9B380" stroke-width="18" stroke-linecap="round"/>`);
+    <circle cx="644" cy="508" r="385" fill="#0004"/>
+    <circle cx="620" cy="480" r="385" fill="#F7F3EC"/>
+    <g transform="translate(620 480) rotate(${random.getInteger(0, 359)})">${dish.draw(random)}</g>
+    <path d="M1095 90l38 790M1150 90l18 790" stroke="#D9B380" stroke-width="18" stroke-linecap="round"/>`);
 }
 
 export function drawLandscape(seed: number): string {

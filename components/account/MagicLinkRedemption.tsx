@@ -45,13 +45,15 @@ export function MagicLinkRedemption({ token }: { token: string }) {
   const submitOnMount = useEffectEvent(submit);
   useEffect(() => void submitOnMount(), []);
 
-  // A user who was already signed in returns to the screen that asked for the link.
+  // Only a user who stayed signed in has a screen to return to: signing in closes the others.
+  const [hasBeenSignedOut, setHasBeenSignedOut] = useState(false);
+  if (!isSignedIn && !hasBeenSignedOut) setHasBeenSignedOut(true);
   const isComplete = result?.status === 'redeemed' && isSignedIn;
   useEffect(() => {
     if (!isComplete) return;
-    if (router.canGoBack()) router.back();
-    else router.replace(getFirstRoute());
-  }, [isComplete]);
+    if (hasBeenSignedOut) router.replace(getFirstRoute());
+    else navigateBack();
+  }, [isComplete, hasBeenSignedOut]);
 
   if (result?.status === 'otherAccount') {
     return (

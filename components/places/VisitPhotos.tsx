@@ -20,17 +20,22 @@ export function VisitPhotos({ place: { latestVisits } }: { place: Place }) {
         return (
           <View key={member.id} className="aspect-square flex-1">
             {photoPath ? (
-              <Pressable
-                role="button"
-                aria-label={`Photo by ${member.displayName}`}
-                onPress={() => setOpenPhotoPath(photoPath)}
-                className="flex-1 active:opacity-80"
-              >
-                <Photo photo={photoPath} size="full" className="flex-1 rounded-card" />
-                <View className="absolute bottom-2.5 left-2.5 rounded-full bg-background p-0.5">
+              <>
+                <Pressable
+                  role="button"
+                  aria-label={`Photo by ${member.displayName}`}
+                  onPress={() => setOpenPhotoPath(photoPath)}
+                  className="flex-1 active:opacity-80"
+                >
+                  <Photo photo={photoPath} size="full" className="flex-1 rounded-card" />
+                </Pressable>
+                <View
+                  className="absolute bottom-2.5 left-2.5 rounded-full bg-background p-0.5"
+                  style={{ pointerEvents: 'none' }}
+                >
                   <Avatar member={member} size={26} />
                 </View>
-              </Pressable>
+              </>
             ) : (
               <View className="flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-textTertiary/40 p-2">
                 <Avatar member={member} size={36} />

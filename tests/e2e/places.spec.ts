@@ -8,6 +8,7 @@ import {
   expect,
   getField,
   getVisibleText,
+  openTab,
   reconnect,
   restartWhileDisconnected,
   tapButton,
@@ -122,7 +123,10 @@ test("the phone's location fills the coordinates", async ({ openPhone, couple })
 test('a tap on the map picks the coordinates under it', async ({ openPhone, couple }) => {
   await seedPlaces(couple, { lat: 48.85, lng: 2.35 });
   const phone = await openPhone(couple.first);
-  await openPlaceForm(phone);
+  await openTab(phone, 'places');
+  // The picker opens on the place added last, once the guide has loaded.
+  await expect(getPlaceCard(phone, 'Corner Bistro')).toBeVisible();
+  await tapButton(phone, 'Add place');
   await tapButton(phone, 'Pick on map');
 
   await phone.getByTestId('map').click();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addCalendarDays, parseCalendarDate } from '@/lib/domain/calendar';
+import { addCalendarDays, formatCalendarDate, parseCalendarDate } from '@/lib/domain/calendar';
 import { INITIAL_ANALYSIS_FIELDS } from '@/lib/domain/mealAnalysis';
 import { createMealTime } from '@/lib/domain/meals';
 import { createPhotoPath, getThumbnailPath } from '@/lib/domain/mediaPath';
@@ -82,7 +82,8 @@ export async function seedMealPhotos(coupleId: string, meals: Pick<Meal, 'photoP
 
 /**
  * Writes about 5.5 analyzed meals a day for `dayCount` days, of which today has exactly three.
- * Only the last `photoDayCount` days get their photos' bytes.
+ * Photos' bytes are stored only for the last `photoDayCount` days and for the anniversaries of
+ * today, which Home shows.
  */
 export async function seedMealHistory(
   { coupleId, first, second, today }: SeededCouple,
@@ -121,10 +122,11 @@ export async function seedMealHistory(
   }
 
   const lastDateWithoutPhotos = addCalendarDays(today, -photoDayCount);
+  const monthAndDay = formatCalendarDate(today, 'MM-dd');
   await seedRecords(coupleId, 'meals', meals);
   await seedMealPhotos(
     coupleId,
-    meals.filter(({ eatenOn }) => eatenOn > lastDateWithoutPhotos),
+    meals.filter(({ eatenOn }) => eatenOn > lastDateWithoutPhotos || eatenOn.endsWith(monthAndDay)),
   );
   return meals;
 }

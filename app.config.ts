@@ -34,6 +34,7 @@ const config: ExpoConfig = {
       foregroundImage: './assets/mark.png',
       backgroundColor: palette.background,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { navigateBack } from '@/components/shared/navigateBack';
@@ -11,6 +11,9 @@ import { EndedCall } from './EndedCall';
 import { IncomingCall } from './IncomingCall';
 import { OngoingCall } from './OngoingCall';
 import { PermissionPrompt } from './PermissionPrompt';
+
+/** After a return from the background, the listener needs a moment to deliver the call. */
+const CALL_LOOKUP_TIMEOUT_MS = 6_000;
 
 /** A call that the user stops before it connects has no result to show. */
 function abandonCall() {
@@ -33,6 +36,12 @@ export function CallView() {
   const status = useCallStore((state) => state.status);
   const isIncoming = useCallStore((state) => state.isIncoming);
   const { isLoading } = useLatestCall();
+  const [hasLookupTimedOut, setHasLookupTimedOut] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasLookupTimedOut(true), CALL_LOOKUP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -44,7 +53,7 @@ export function CallView() {
       // A notification opens this screen before the call has loaded, or after it has ended.
       return (
         <EndedCall
-          title={isLoading ? 'Looking for the call…' : 'This call has ended'}
+          title={isLoading || !hasLookupTimedOut ? 'Looking for the call…' : 'This call has ended'}
           onClose={navigateBack}
         />
       );

@@ -3,22 +3,25 @@ import { Vibration } from 'react-native';
 
 import { getServices } from '@/lib/services/registry';
 import { useCallStore } from '@/lib/stores/callStore';
+import { useIsForeground } from '@/lib/stores/foregroundState';
 
 const VIBRATION_PATTERN_MS = [0, 800, 1_400];
 
 export function useCallSounds(): void {
   const phase = useCallStore(({ status }) => status.phase);
   const isCapturing = useCallStore(({ localStream }) => localStream !== null);
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (phase !== 'incoming') return;
+    // Android runs no timers in the background, so nothing would stop the vibration there.
+    if (phase !== 'incoming' || !isForeground) return;
     const stopRingtone = getServices().callAudio.playRingtone();
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => {
       stopRingtone();
       Vibration.cancel();
     };
-  }, [phase]);
+  }, [phase, isForeground]);
 
   useEffect(() => {
     if (isCapturing) return getServices().callAudio.startAudioSession();

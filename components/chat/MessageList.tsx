@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import {
+  Keyboard,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -55,6 +56,9 @@ export function MessageList({ conversation, isChatOpen, tabBarHeight }: MessageL
     () => buildTimeline(conversation, me.id, hasMore),
     [conversation, me.id, hasMore],
   );
+
+  // KeyboardChatScrollView ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const latestReceived = conversation.delivered.findLast(({ senderId }) => senderId === partner.id);
   const seenAt = isChatOpen && isAtLatest ? latestReceived?.sentAt : undefined;

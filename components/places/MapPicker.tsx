@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
+import { ScreenModal } from '@/components/shared/ScreenModal';
 import { formatCoordinates } from '@/lib/domain/coordinates';
 import type { Coordinates } from '@/types/places';
 
@@ -30,13 +31,7 @@ export function MapPicker({ initialPosition, fallbackFocus, onPick, onClose }: M
   const [position, setPosition] = useState(initialPosition);
   const positionText = position && formatCoordinates(position);
   return (
-    <Modal
-      aria-label="Pick on map"
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label="Pick on map" animationType="fade" onRequestClose={onClose}>
       <SafeAreaProvider>
         <View className="flex-1 bg-background">
           <SafeAreaView style={{ flex: 1 }}>
@@ -69,6 +64,6 @@ export function MapPicker({ initialPosition, fallbackFocus, onPick, onClose }: M
           </SafeAreaView>
         </View>
       </SafeAreaProvider>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { ScreenModal } from './ScreenModal';
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -17,13 +18,11 @@ interface BottomSheetProps {
 export function BottomSheet({ isOpen, title, onClose, onDismiss, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <ScreenModal
       aria-label={title}
       visible={isOpen}
       transparent
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -46,6 +45,6 @@ export function BottomSheet({ isOpen, title, onClose, onDismiss, children }: Bot
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
@@ -9,6 +9,7 @@ import { colors } from '@/constants/colors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Photo } from './Photo';
+import { ScreenModal } from './ScreenModal';
 
 interface PhotoViewerProps {
   photoPaths: string[];
@@ -30,17 +31,11 @@ export function PhotoViewer({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      aria-label="Photo viewer"
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label="Photo viewer" animationType="fade" onRequestClose={onClose}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
         <Gallery
           data={photoPaths}
-          initialIndex={initialIndex}
+          initialIndex={index}
           windowSize={3}
           tapOnEdgeToItem
           keyExtractor={(path) => path}
@@ -75,6 +70,6 @@ export function PhotoViewer({
           {renderFooter?.(index)}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }

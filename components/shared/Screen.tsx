@@ -40,7 +40,10 @@ export function Screen({ hue, edges = ['top'], children }: ScreenProps) {
 
 export function ScrollContent({ children }: { children: ReactNode }) {
   return (
-    <ScrollView contentContainerStyle={{ ...SCREEN_CONTENT_STYLE, gap: 14, flexGrow: 1 }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...SCREEN_CONTENT_STYLE, gap: 14, flexGrow: 1 }}
+    >
       {children}
     </ScrollView>
   );

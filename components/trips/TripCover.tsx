@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Photo } from '@/components/shared/Photo';
 import { colors, getTranslucentColor } from '@/constants/colors';
@@ -17,13 +16,11 @@ function PlaceholderLandscape() {
   return (
     <LinearGradient
       colors={[getTranslucentColor('trips', 0.7), getTranslucentColor('partner', 0.45)]}
-      style={{ flex: 1 }}
+      style={{ flex: 1, overflow: 'hidden' }}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
-        <Circle cx={236} cy={68} r={20} fill={colors.textPrimary} />
-        <Path d="M0 128Q70 84 150 118T360 104V240H0z" fill={colors.background} opacity={0.22} />
-        <Path d="M0 150Q110 178 200 142T360 150V240H0z" fill={colors.background} opacity={0.3} />
-      </Svg>
+      <View className="absolute left-[60%] top-[20%] h-10 w-10 rounded-full bg-textPrimary" />
+      <View className="absolute -left-[70%] top-[44%] aspect-square w-[170%] rounded-full bg-background/20" />
+      <View className="absolute -right-[75%] top-[56%] aspect-square w-[190%] rounded-full bg-background/30" />
     </LinearGradient>
   );
 }

@@ -24,7 +24,17 @@ function formatSize(names: string[]): string {
 
 execFileSync(
   'npx',
-  ['expo', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', exportDirectory],
+  [
+    'expo',
+    'export',
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    exportDirectory,
+  ],
   { cwd: repositoryRoot, env: toolEnvironment, stdio: ['ignore', 'ignore', 'inherit'] },
 );
 
@@ -32,10 +42,13 @@ const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
   if (!sources.includes('/lib/startApp.tsx')) {
-    exitWithMessage(`The ${platform} source map does not list /lib/startApp.tsx; its path format has changed.`);
+    exitWithMessage(
+      `The ${platform} source map does not list /lib/startApp.tsx; its path format has changed.`,
+    );
   }
   const devModules = sources.filter((source) => source.startsWith('/dev/'));
-  if (devModules.length > 0) exitWithMessage(`The ${platform} bundle contains ${devModules.join(', ')}`);
+  if (devModules.length > 0)
+    exitWithMessage(`The ${platform} bundle contains ${devModules.join(', ')}`);
   const assetNames = assets.map((asset) => asset.path);
   console.log(
     `${platform}: ${formatSize([bundle, ...assetNames])} (bytecode ${formatSize([bundle])}, assets ${formatSize(assetNames)})`,

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -10,17 +10,6 @@ import { ports, repositoryRoot, toolEnvironment } from './environment';
 import { findExecutable, requireFreePort } from './prerequisites';
 
 const CONFIG_FILE = 'firebase.dev.json';
-
-function assembleRules(): void {
-  const rulesDirectory = path.join(repositoryRoot, 'rules');
-  const sections = readdirSync(rulesDirectory).map((name) =>
-    readFileSync(path.join(rulesDirectory, name), 'utf8').replace(/^(?=.)/gm, '    '),
-  );
-  writeFileSync(
-    path.join(repositoryRoot, 'firestore.rules'),
-    `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${sections.join('\n')}  }\n}\n`,
-  );
-}
 
 function writeEmulatorConfig(host: string): void {
   const loopback = '127.0.0.1';
@@ -61,7 +50,6 @@ export async function runWithEmulators(command: string, host = '127.0.0.1'): Pro
   const firebaseCli = findExecutable('firebase');
   for (const port of Object.values(ports)) await requireFreePort(port, host);
   await buildFunctions();
-  assembleRules();
   writeEmulatorConfig(host);
 
   const emulators = spawn(

@@ -14,8 +14,6 @@ import { drawMeal } from './illustrations';
 import { createRandom } from './random';
 import { renderJpeg, seedRecords } from './records';
 
-/** Meals share this many drawings, because rendering dominates the time to seed. */
-const DRAWING_COUNT = 11;
 /** Keeps a batch of photos below Firestore's request size limit. */
 const PHOTO_BATCH_SIZE = 50;
 
@@ -58,18 +56,22 @@ export function createMealFields(
   };
 }
 
-/** Stores a photo and a thumbnail for each of `meals`. */
-export async function seedMealPhotos(coupleId: string, meals: Pick<Meal, 'photoPath'>[]) {
+/** Stores a photo and a thumbnail for each of `meals`. Meals of one dish share a drawing. */
+export async function seedMealPhotos(
+  coupleId: string,
+  meals: Pick<Meal, 'photoPath' | 'analysis'>[],
+) {
+  const dishNames = [...new Set(meals.map(({ analysis }) => analysis?.dishes[0]))];
   const drawings = await Promise.all(
-    meals.slice(0, DRAWING_COUNT).map(async (_, index) => ({
-      full: await renderJpeg(drawMeal(index), 960),
-      thumbnail: await renderJpeg(drawMeal(index), 480),
+    dishNames.map(async (name, index) => ({
+      full: await renderJpeg(drawMeal(index, name), 960),
+      thumbnail: await renderJpeg(drawMeal(index, name), 480),
     })),
   );
   const createdAt = Date.now();
-  const mediaRecords = meals.flatMap(({ photoPath }, index) => {
+  const mediaRecords = meals.flatMap(({ photoPath, analysis }) => {
     const { id } = splitRecordPath(photoPath);
-    const drawing = drawings[index % DRAWING_COUNT];
+    const drawing = drawings[dishNames.indexOf(analysis?.dishes[0])];
     return [
       { id, bytes: drawing?.full, createdAt },
       { id: getThumbnailPath(id), bytes: drawing?.thumbnail, createdAt },

@@ -128,12 +128,13 @@ export async function seedDemoPlaces(couple: SeededCouple): Promise<void> {
     return plans ? [createVisitedPlace(couple, restaurant, plans)] : [];
   });
   await Promise.all(
-    entries
-      .flatMap(({ verifications }) => verifications)
-      .map(async (verification, index) => {
+    entries.flatMap(({ place, verifications }, placeIndex) =>
+      verifications.map(async (verification, index) => {
         const path = getRecordPath(couple.coupleId, 'placeVerifications', verification.id);
-        verification.photoPath = await seedPhoto(path, verification.userId, drawMeal(200 + index));
+        const drawing = drawMeal(placeIndex * 10 + index, place.name);
+        verification.photoPath = await seedPhoto(path, verification.userId, drawing);
       }),
+    ),
   );
   await seedVisitedPlaces(couple.coupleId, entries);
 }

@@ -15,13 +15,15 @@ export interface PagedResult<T> {
 interface Page<T extends StoredRecord> {
   query: RecordQuery<T>;
   records: T[] | null;
+  /** The record after which the next page starts. */
+  endRecord?: T;
   unsubscribe: Unsubscribe;
 }
 
 /**
  * Observes `query` one page (`query.limit` records) at a time, with a listener for each page.
- * Loading a page fixes the end of the previous one, so a new record grows its page and never
- * pushes another record into a gap between two pages.
+ * When a change would move the end of a page that another one follows, the page is observed again
+ * with a fixed end, so a new record grows it and never pushes another record into a gap.
  */
 export function observePagedQuery<T extends StoredRecord>(
   database: Database,
@@ -50,34 +52,50 @@ export function observePagedQuery<T extends StoredRecord>(
     for (const page of pages.splice(index)) page.unsubscribe();
   }
 
-  function openPage(pageQuery: RecordQuery<T>, knownRecords: T[] | null) {
-    const page: Page<T> = { query: pageQuery, records: knownRecords, unsubscribe: () => undefined };
-    pages.push(page);
+  function handleRecords(page: Page<T>, records: T[]) {
+    const { endRecord, query: pageQuery } = page;
+    if (endRecord && !pageQuery.endAt && records.at(-1) !== endRecord) {
+      return fixPageEnd(page);
+    }
+    page.records = records;
+    // A full page may stop short of its fixed end; the pages after it would leave a gap.
+    if (pageQuery.endAt && isFull(page)) closePagesFrom(pages.indexOf(page) + 1);
+    publishResult();
+  }
+
+  function observePage(page: Page<T>) {
+    page.unsubscribe();
     page.unsubscribe = subscribeWithRetry<T[]>(
-      (observer) => database.observeQuery(pageQuery, observer),
-      {
-        onValue(records) {
-          page.records = records;
-          // A full page may stop short of its fixed end; the pages after it would leave a gap.
-          if (pageQuery.endAt && isFull(page)) closePagesFrom(pages.indexOf(page) + 1);
-          publishResult();
-        },
-        onError,
-      },
+      (observer) => database.observeQuery(page.query, observer),
+      { onValue: (records) => handleRecords(page, records), onError },
     );
+  }
+
+  function fixPageEnd(page: Page<T>) {
+    const limit = Math.max(MAX_PAGE_SIZE, page.query.limit * 2);
+    page.query = { ...page.query, endAt: page.endRecord, limit };
+    observePage(page);
+  }
+
+  function openPage(startAfter?: T) {
+    const page: Page<T> = {
+      query: { ...query, startAfter },
+      records: null,
+      unsubscribe: () => undefined,
+    };
+    pages.push(page);
+    observePage(page);
   }
 
   function loadMore() {
     const lastPage = pages.at(-1);
-    const lastRecord = lastPage?.records?.at(-1);
-    if (!lastPage || !lastRecord || !isFull(lastPage)) return;
-    const limit = Math.max(MAX_PAGE_SIZE, lastPage.query.limit * 2);
-    closePagesFrom(pages.length - 1);
-    openPage({ ...lastPage.query, endAt: lastRecord, limit }, lastPage.records);
-    openPage({ ...query, startAfter: lastRecord }, null);
+    if (!lastPage || !isFull(lastPage)) return;
+    lastPage.endRecord = lastPage.records?.at(-1);
+    if (lastPage.query.endAt) fixPageEnd(lastPage);
+    openPage(lastPage.endRecord);
     publishResult();
   }
 
-  openPage(query, null);
+  openPage();
   return { loadMore, unsubscribe: () => closePagesFrom(0) };
 }

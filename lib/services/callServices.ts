@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, type MediaStream } from 'react-native-webrtc';
 
@@ -9,7 +10,13 @@ import { createCallEngine } from './callEngine/createCallEngine';
 import { DeviceCallVideo } from './callEngine/DeviceCallVideo';
 
 const deviceWebRtc: WebRtc = {
-  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
+  async getUserMedia(constraints) {
+    // From Android 12, audio reaches Bluetooth earbuds only with this permission.
+    if (Platform.OS === 'android' && Platform.Version >= 31) {
+      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+    }
+    return mediaDevices.getUserMedia(constraints);
+  },
   releaseStream: (stream: MediaStream) => stream.release(),
   createConnection: (configuration) => new RTCPeerConnection(configuration),
 };

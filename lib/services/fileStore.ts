@@ -2,6 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileArea, FileStore } from '@/types/media';
 
+/** Where expo-image-picker and expo-image-manipulator leave their copies of a photo. */
+const TEMPORARY_PHOTO_DIRECTORIES = ['ImagePicker', 'ImageManipulator'];
+
 /** Resolved on each use: iOS moves the app's container between installs, so no URI is stored. */
 function getDirectory(area: FileArea): Directory {
   const directory =
@@ -39,6 +42,10 @@ export const deviceFileStore: FileStore = {
   },
 
   async clearArea(area) {
-    getDirectory(area).delete();
+    const temporaryDirectories = area === 'cache' ? TEMPORARY_PHOTO_DIRECTORIES : [];
+    const directories = temporaryDirectories.map((name) => new Directory(Paths.cache, name));
+    for (const directory of [getDirectory(area), ...directories]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -75,10 +75,14 @@ function observeTaps(onTap: (route: string) => void) {
 }
 
 async function dismissDelivered(route: string): Promise<void> {
+  const androidTag = `tag=${encodeURIComponent(`${route}#`)}`;
   const delivered = await Notifications.getPresentedNotificationsAsync();
   await Promise.all(
     delivered
-      .filter((notification) => getRoute(notification) === route)
+      .filter(
+        (notification) =>
+          getRoute(notification) === route || notification.request.identifier.includes(androidTag),
+      )
       .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
   );
 }

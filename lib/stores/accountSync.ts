@@ -12,6 +12,7 @@ import { useConnectionStore } from './connectionStore';
 import { discardExport } from './exportStore';
 import { clearLocalCache, readCachedValue, writeCachedValue } from './localCache';
 import { outbox } from './outboxStore';
+import { usePhotoStore } from './photoStore';
 import { getCurrentUser, updateProfile } from './profile';
 import { resetRecordLists } from './recordList';
 
@@ -34,6 +35,7 @@ export function refreshTimeZone(): void {
  */
 function clearCachedRecords(coupleId?: string): void {
   resetRecordLists();
+  usePhotoStore.setState({ recoveredPhoto: null });
   Promise.all([clearLocalCache(coupleId), getServices().fileStore.clearArea('cache')]).catch(
     console.warn,
   );

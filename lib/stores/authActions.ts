@@ -10,6 +10,7 @@ import { getServices } from '@/lib/services/registry';
 import type { MagicLinkResult } from '@/types/account';
 
 import { useAccountStore } from './accountStore';
+import { hangUpCall } from './callActions';
 import { showToast } from './feedbackStore';
 import { countUnsentRecords, discardAllItems } from './outboxStore';
 import { unregisterPush } from './pushRegistration';
@@ -79,6 +80,7 @@ export async function signOut(): Promise<boolean> {
     }));
   if (!isConfirmed) return false;
   signUpName = null;
+  hangUpCall();
   await Promise.all([discardAllItems(), unregisterPush()]);
   await auth.signOut();
   return true;

@@ -41,11 +41,12 @@ export function createCallController(scope: CoupleScope, incomingCall?: CallSess
   }
 
   /** Ends the call on this phone only. */
-  function finish(reason: EndedStatus['reason'], errorMessage?: string) {
+  function finish(reason: EndedStatus['reason'], errorMessage?: string, maxDurationMs = Infinity) {
     if (isDisposed) return;
     dispose();
     const status = getCallStatus();
-    const durationMs = status.phase === 'inCall' ? Date.now() - status.connectedAt : null;
+    const durationMs =
+      status.phase === 'inCall' ? Math.min(maxDurationMs, Date.now() - status.connectedAt) : null;
     useCallStore.setState({
       status: { phase: 'ended', reason, durationMs, errorMessage },
       localStream: null,
@@ -110,7 +111,10 @@ export function createCallController(scope: CoupleScope, incomingCall?: CallSess
   function applyLatestCall(latestCall: CallSession) {
     if (isDisposed || !call || latestCall.startedAt < call.startedAt) return;
     if (latestCall.id !== call.id) return finish('connectionLost');
-    if (latestCall.endReason) return finish(latestCall.endReason);
+    const { endReason, answeredAt, endedAt } = latestCall;
+    // A phone in the background hears of the end late, so the server's times limit the duration.
+    const maxDurationMs = answeredAt && endedAt ? endedAt - answeredAt : undefined;
+    if (endReason) return finish(endReason, undefined, maxDurationMs);
     if (latestCall.state !== 'active') return;
     const { phase } = getCallStatus();
     if (phase === 'ringing') connect();

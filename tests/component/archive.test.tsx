@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressControl, seedArchive } from './support/account';
+import { seedArchive } from './support/account';
+import { pressControl } from './support/interactions';
 import { flushUpdates, renderApp } from './support/renderApp';
 
 const date = '2026-03-01';

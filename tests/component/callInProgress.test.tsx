@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { HEARTBEAT_INTERVAL_MS } from '@/lib/domain/calls';
 
 import { CALL_PATH, createCallFields, renderConnectedCall, writeDocument } from './support/calls';
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates } from './support/renderApp';
 
 const OWN_SIGNAL_PATH = `${CALL_PATH}/signals/me`;
@@ -25,21 +25,21 @@ test.each([
   ['Stop video', { isCameraOn: false }],
 ])('%s applies to the device and is signalled to the partner', async (label, expected) => {
   const { device, database } = await renderConnectedCall();
-  await pressButton(label);
+  await pressControl(label);
   expect(device).toMatchObject(expected);
   expect(database.records.get(OWN_SIGNAL_PATH)).toMatchObject(expected);
 });
 
 test('Flip switches to the back camera', async () => {
   const { device } = await renderConnectedCall();
-  await pressButton('Flip');
+  await pressControl('Flip');
   expect(device.facing).toBe('environment');
 });
 
 test('a signal that fails to send is retried', async () => {
   const { database } = await renderConnectedCall();
   act(() => database.setMode('offline', 'signals'));
-  await pressButton('Mute');
+  await pressControl('Mute');
 
   act(() => database.setMode('online', 'signals'));
   await flushUpdates(1_000);
@@ -79,10 +79,10 @@ test('a connection that does not recover ends with a clear message', async () =>
 
 test('a minimized call continues and can be reopened', async () => {
   const { device } = await renderConnectedCall();
-  await pressButton('Minimize call');
+  await pressControl('Minimize call');
   expect(screen).toHavePathname('/workouts');
 
-  await pressButton(/^Return to call/);
+  await pressControl(/^Return to call/);
 
   expect(screen).toHavePathname('/call');
   expect(device.isCapturing).toBe(true);
@@ -90,7 +90,7 @@ test('a minimized call continues and can be reopened', async () => {
 
 test('the end of a minimized call is announced', async () => {
   const app = await renderConnectedCall();
-  await pressButton('Minimize call');
+  await pressControl('Minimize call');
   await writeDocument(app, CALL_PATH, { state: 'ended', endReason: 'hangUp' });
   expect(screen.getByText('Call ended · 0:00')).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('a partner who calls again after their app died rings this phone', async ()
 });
 
 test.each([
-  ['hanging up', () => pressButton('Hang up')],
+  ['hanging up', () => pressControl('Hang up')],
   ['the partner hanging up', (app) => writeDocument(app, CALL_PATH, { endReason: 'hangUp' })],
   ['unlinking', (app) => writeDocument(app, 'users/me', { coupleId: null })],
   ['signing out', ({ auth }) => act(() => auth.signOut())],

@@ -11,7 +11,7 @@ import {
   renderIncomingCall,
   writeDocument,
 } from './support/calls';
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, setOffline } from './support/renderApp';
 
 const expectEndReason = ({ callables }, reason) =>
@@ -20,7 +20,7 @@ const expectEndReason = ({ callables }, reason) =>
 describe('dialling', () => {
   test('rings until the partner answers', async () => {
     const app = await renderCallApp();
-    await pressButton('Video call');
+    await pressControl('Video call');
     expect(screen.getByText('Ringing…')).toBeOnTheScreen();
 
     await writeDocument(app, CALL_PATH, { state: 'active' });
@@ -32,14 +32,14 @@ describe('dialling', () => {
   test('offline, the button says why it is unavailable', async () => {
     await renderCallApp();
     setOffline();
-    await pressButton('Video call, unavailable offline');
+    await pressControl('Video call, unavailable offline');
     expect(screen.getByText("You're offline. Calls need a connection.")).toBeOnTheScreen();
   });
 
   test('a failed request says why and releases the camera', async () => {
     const { database, device } = await renderCallApp();
     act(() => database.setMode('offline', 'startCall'));
-    await pressButton('Video call');
+    await pressControl('Video call');
     expect(screen.getByText(/couldn't reach Twofold/)).toBeOnTheScreen();
     expect(device.isCapturing).toBe(false);
   });
@@ -49,8 +49,8 @@ describe('dialling', () => {
     const { startCall } = app.callables;
     let sendReply;
     app.callables.startCall = () => new Promise((resolve) => (sendReply = resolve)).then(startCall);
-    await pressButton('Video call');
-    await pressButton('Hang up');
+    await pressControl('Video call');
+    await pressControl('Hang up');
 
     sendReply();
     await flushUpdates();
@@ -60,7 +60,7 @@ describe('dialling', () => {
 
   test('ringing stops even if the timeout never arrives from the server', async () => {
     await renderCallApp();
-    await pressButton('Video call');
+    await pressControl('Video call');
     await flushUpdates(50_000);
     expect(screen.getByText('No answer')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('dialling', () => {
     jest.setSystemTime(new Date().setUTCHours(12));
     app.requestConfirmation.mockResolvedValue(false);
 
-    await pressButton('Video call');
+    await pressControl('Video call');
 
     expect(app.requestConfirmation).toHaveBeenCalledTimes(1);
     expect(app.callables.startCall).not.toHaveBeenCalled();
@@ -96,7 +96,7 @@ describe('an incoming call', () => {
 
   test('declining tells the server and returns to the tab', async () => {
     const app = await renderIncomingCall();
-    await pressButton('Decline');
+    await pressControl('Decline');
     expectEndReason(app, 'declined');
     expect(screen).toHavePathname('/workouts');
   });
@@ -104,7 +104,7 @@ describe('an incoming call', () => {
   test('does not ring again when the decline is lost', async () => {
     const { callables, callAudio } = await renderIncomingCall();
     callables.endCall.mockImplementation(() => undefined);
-    await pressButton('Decline');
+    await pressControl('Decline');
     expect(callAudio.activeSounds.size).toBe(0);
   });
 
@@ -120,7 +120,7 @@ describe('an incoming call', () => {
     const { callables } = await renderIncomingCall();
     const refusal = new BackendError('failed-precondition', false, 'No longer ringing.');
     callables.acceptCall.mockRejectedValue(refusal);
-    await pressButton('Accept');
+    await pressControl('Accept');
     expect(screen.getByText('No longer ringing.')).toBeOnTheScreen();
   });
 });
@@ -129,13 +129,13 @@ describe('permissions', () => {
   async function dialWithout(permission) {
     const app = await renderCallApp();
     app.device.permissions[permission] = false;
-    await pressButton('Video call');
+    await pressControl('Video call');
     return app;
   }
 
   test('a denied camera offers a voice call', async () => {
     await dialWithout('camera');
-    await pressButton('Use voice only');
+    await pressControl('Use voice only');
     expect(screen.getByText('Ringing…')).toBeOnTheScreen();
   });
 
@@ -148,8 +148,8 @@ describe('permissions', () => {
   test('the call continues after access is allowed in Settings', async () => {
     const { device, openSystemSettings } = await dialWithout('microphone');
     openSystemSettings.mockImplementation(async () => (device.permissions.microphone = true));
-    await pressButton('Open Settings');
-    await pressButton('Try again');
+    await pressControl('Open Settings');
+    await pressControl('Try again');
     expect(screen.getByText('Ringing…')).toBeOnTheScreen();
   });
 });
@@ -159,6 +159,7 @@ describe('opening /call', () => {
     await renderCallApp('/');
     act(() => router.navigate('/call'));
     await flushUpdates();
+    await flushUpdates(6_000);
     expect(screen.getByText('This call has ended')).toBeOnTheScreen();
   });
 

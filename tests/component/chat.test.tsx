@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import { requestCall } from '@/lib/stores/callActions';
 
 import { createMessage, sendMessage, typeMessage } from './support/chat';
-import { chooseSheetAction, pressButton } from './support/interactions';
+import { chooseSheetAction, pressControl } from './support/interactions';
 import { renderApp, setOffline } from './support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -27,7 +27,7 @@ async function selectAction(text, name) {
 
 test('an empty chat offers a greeting', async () => {
   await renderApp('/chat');
-  await pressButton('Say hello');
+  await pressControl('Say hello');
   expect(screen.getByLabelText('You: 👋')).toBeOnTheScreen();
 });
 
@@ -54,7 +54,7 @@ test('a refused message can be retried', async () => {
   await sendMessage('Hello');
   act(() => database.setMode('online', '/messages/'));
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect([...database.records.values()]).toContainEqual(expect.objectContaining({ body: 'Hello' }));
 });

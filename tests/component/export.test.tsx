@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { discardExport } from '@/lib/stores/exportStore';
 import { queueDeletion } from '@/lib/stores/recordWrites';
 
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline } from './support/renderApp';
 
 const EXPORT_URL = `/settings/export?coupleId=${COUPLE_ID}`;
@@ -19,7 +19,7 @@ const imageMessage = {
 
 async function startExport(options) {
   const services = await renderApp(EXPORT_URL, options);
-  await pressButton('Create export');
+  await pressControl('Create export');
   return services;
 }
 
@@ -29,7 +29,7 @@ afterEach(() => act(discardExport));
 
 test('a finished export goes to the share sheet', async () => {
   const { exportFiles } = await startExport();
-  await pressButton('Save or share');
+  await pressControl('Save or share');
   expect(exportFiles.shareFile.mock.calls).toEqual([[...exportFiles.fileNames]]);
 });
 
@@ -40,7 +40,7 @@ test('a running export shows its progress', async () => {
 
 test('cancelling deletes the partial file', async () => {
   const { exportFiles } = await startExport({ prepare: blockTrips });
-  await pressButton('Cancel');
+  await pressControl('Cancel');
   expect(exportFiles.fileNames.size).toBe(0);
 });
 
@@ -60,13 +60,13 @@ test('signing out deletes the export file', async () => {
 
 test('a finished export can be removed from the phone', async () => {
   const { exportFiles } = await startExport();
-  await pressButton('Remove from this phone');
+  await pressControl('Remove from this phone');
   expect(exportFiles.fileNames.size).toBe(0);
 });
 
 test('an export that finishes after its screen was closed shows a toast', async () => {
   const { database } = await startExport({ prepare: blockTrips });
-  await pressButton('Back');
+  await pressControl('Back');
   act(() => database.setMode('online', '/tripPhotos'));
   await flushUpdates(2_000);
   expect(screen.getByText('Your export is ready')).toBeOnTheScreen();

@@ -3,13 +3,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { sharedText } from '@/constants/text';
 
-import { chooseSheetAction, pressButton } from './support/interactions';
+import { chooseSheetAction, pressControl } from './support/interactions';
 import { flushUpdates, renderApp, today } from './support/renderApp';
 
 async function saveWorkout() {
-  await pressButton('Add workout');
+  await pressControl('Add workout');
   fireEvent.changeText(screen.getByLabelText('Minutes'), '30');
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 async function saveRefusedWorkout() {
@@ -21,10 +21,10 @@ async function saveRefusedWorkout() {
 
 test('a full disk keeps the form and says why', async () => {
   await renderApp('/workouts');
-  await pressButton('Add workout');
+  await pressControl('Add workout');
   fireEvent.changeText(screen.getByLabelText('Minutes'), '30');
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  await pressButton('Save');
+  await pressControl('Save');
   expect(screen.getByText(sharedText.localSaveFailed)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
 });
@@ -36,20 +36,20 @@ test('a refused write is shown as not sent', async () => {
 
 test('retrying a refused write sends it', async () => {
   const { write } = await saveRefusedWorkout();
-  await pressButton('Retry');
+  await pressControl('Retry');
   expect(write).toHaveBeenCalledTimes(2);
   expect(screen.queryByText('Not sent')).toBeNull();
 });
 
 test('discarding a refused write removes its record', async () => {
   await saveRefusedWorkout();
-  await pressButton('Discard');
+  await pressControl('Discard');
   expect(screen.getByText('Your streak starts here')).toBeOnTheScreen();
 });
 
 test('the list of unsent changes names a refused write', async () => {
   await saveRefusedWorkout();
-  await pressButton("1 change couldn't be sent");
+  await pressControl("1 change couldn't be sent");
   expect(screen.getByText('Run · 30 min')).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ test('a malformed document breaks only its own tab', async () => {
 test('a denied camera offers Settings', async () => {
   const { photoPicker, openSystemSettings } = await renderApp('/workout-form');
   photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-  await pressButton('Add a photo');
+  await pressControl('Add a photo');
   await chooseSheetAction('Take a photo');
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });

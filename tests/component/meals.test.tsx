@@ -5,6 +5,7 @@ import { INITIAL_ANALYSIS_FIELDS } from '@/lib/domain/mealAnalysis';
 import { createMealTime } from '@/lib/domain/meals';
 import { useMealViewStore } from '@/lib/stores/mealStore';
 
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const MEAL_PATH = `couples/${COUPLE_ID}/meals/a`;
@@ -33,11 +34,6 @@ function createDocuments(...overridesList) {
 
 const renderMeals = (...overridesList) =>
   renderApp('/meals', { documents: createDocuments(...overridesList) });
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 describe('the list', () => {
   const renderInMode = (mode) =>

@@ -5,7 +5,7 @@ import { signOut } from '@/lib/stores/authActions';
 import { requestNotificationPermission, unregisterPush } from '@/lib/stores/pushRegistration';
 
 import { createMessage, receiveDocument, sendMessage, setAppState } from './support/chat';
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { flushUpdates, renderApp, setOffline } from './support/renderApp';
 
 const deviceToken = { token: 'token', platform: 'ios' };
@@ -95,7 +95,7 @@ describe('taps', () => {
 
   test('a tap while another screen covers the tabs mounts no second set of tabs', async () => {
     const { notificationClient } = await renderWithDevice('/');
-    await pressButton('Settings');
+    await pressControl('Settings');
 
     act(() => notificationClient.tapNotification('/chat'));
     await flushUpdates();

@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressControl, seedArchive, stubCallable, typeText } from './support/account';
+import { seedArchive, stubCallable } from './support/account';
+import { pressControl, typeText } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp } from './support/renderApp';
 
 async function updateOnServer(database, documents) {

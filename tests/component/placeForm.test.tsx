@@ -2,8 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { FAILING_SEARCH_TEXT } from '@/dev/fakes/fakePlaceSearch';
 
-import { pressButton } from './support/interactions';
 import { createPlaceDocuments } from './support/placeRecords';
+import { pressControl } from './support/interactions';
 import { flushUpdates, renderApp, setOffline } from './support/renderApp';
 
 async function enterText(label, text) {
@@ -15,7 +15,7 @@ async function enterText(label, text) {
 async function savePlace(coordinates = '37.5, 127.0') {
   await enterText('Name', 'Corner Bistro');
   await enterText('Latitude', coordinates);
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 const listPlaces = (database) =>
@@ -35,7 +35,7 @@ test('a pair typed one key at a time is saved whole', async () => {
     const field = screen.getByLabelText('Latitude');
     fireEvent.changeText(field, field.props.value + character);
   }
-  await pressButton('Save');
+  await pressControl('Save');
   expect(listPlaces(database)).toMatchObject([{ lat: 37.5, lng: 126.9 }]);
 });
 
@@ -48,8 +48,8 @@ test('a latitude out of range gets a field error', async () => {
 test('a search result is saved with its provider ID', async () => {
   const { database } = await renderApp('/place-form');
   await enterText('Search restaurants', 'ember');
-  await pressButton(/Ember Pizza/);
-  await pressButton('Save');
+  await pressControl(/Ember Pizza/);
+  await pressControl('Save');
   expect(listPlaces(database)).toMatchObject([
     { name: 'Ember Pizza', providerPlaceId: 'sample:14', lat: 37.5345 },
   ]);
@@ -58,7 +58,7 @@ test('a search result is saved with its provider ID', async () => {
 test('a search without results carries its text into the name', async () => {
   await renderApp('/place-form');
   await enterText('Search restaurants', 'Secret Supper');
-  await pressButton(/^Nothing found/);
+  await pressControl(/^Nothing found/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Secret Supper');
 });
 
@@ -89,7 +89,7 @@ test('opening the form does not ask for the location', async () => {
 
 test('a nearby search shows distances', async () => {
   await renderApp('/place-form');
-  await pressButton('Search near me');
+  await pressControl('Search near me');
   await flushUpdates();
   expect(screen.getByText(/^440 m · 41 Gingko Road/)).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('a nearby search shows distances', async () => {
 test('a denied location leaves manual entry working', async () => {
   const { database, requestLocation } = await renderApp('/place-form');
   requestLocation.mockResolvedValue({ status: 'denied' });
-  await pressButton("I'm here");
+  await pressControl("I'm here");
   expect(screen.getByText(/^Location access is off/)).toBeOnTheScreen();
   await savePlace();
   expect(listPlaces(database)).toHaveLength(1);
@@ -114,15 +114,15 @@ test('a search result that is in the guide opens the existing place', async () =
   const documents = createPlaceDocuments('a', [], { providerPlaceId: 'sample:14' });
   await renderApp('/place-form', { documents });
   await enterText('Search restaurants', 'ember');
-  await pressButton(/In your guide/);
+  await pressControl(/In your guide/);
   expect(screen).toHavePathname('/places/a');
 });
 
 test('choosing a search result clears the errors of the fields that it fills', async () => {
   await renderApp('/place-form');
-  await pressButton('Save');
+  await pressControl('Save');
   expect(screen.getAllByText(/^Enter the/)).toHaveLength(3);
   await enterText('Search restaurants', 'ember');
-  await pressButton(/Ember Pizza/);
+  await pressControl(/Ember Pizza/);
   expect(screen.queryAllByText(/^Enter the/)).toEqual([]);
 });

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useFeedbackStore } from '@/lib/stores/feedbackStore';
 import { saveVerification } from '@/lib/stores/placeActions';
 
-import { chooseSheetAction, pressButton } from './support/interactions';
 import { createPlaceDocuments } from './support/placeRecords';
+import { chooseSheetAction, pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const ownVisit = { userId: 'me', score: 5 };
@@ -57,7 +57,7 @@ describe('the guide', () => {
 
   test('filters by grade', async () => {
     await renderApp('/places', { documents: twoPlaces });
-    await pressButton('Filter');
+    await pressControl('Filter');
     await chooseOption('Great · 1');
     expect(screen.getByText('Corner Bistro')).toBeOnTheScreen();
     expect(screen.queryByText('Little Fig')).toBeNull();
@@ -65,7 +65,7 @@ describe('the guide', () => {
 
   test('says so when a search matches nothing', async () => {
     await renderApp('/places', { documents: twoPlaces });
-    await pressButton('Search');
+    await pressControl('Search');
     fireEvent.changeText(screen.getByLabelText('Search your guide'), 'sushi');
     expect(screen.getByText('No places match')).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('the map', () => {
 
   test('opens a preview card for a pin', async () => {
     await showMap(twoPlaces);
-    await pressButton('Little Fig, Want to try');
+    await pressControl('Little Fig, Want to try');
     expect(screen.getByTestId('place-card')).toHaveTextContent(/Little Fig/);
   });
 
@@ -121,8 +121,8 @@ describe('the map', () => {
       ...createPlaceDocuments('a'),
       ...createPlaceDocuments('b', [], { name: 'Upstairs', createdAt: 0 }),
     });
-    await pressButton('2 places');
-    await pressButton('2 places');
+    await pressControl('2 places');
+    await pressControl('2 places');
     expect(screen.getByTestId('place-card')).toHaveTextContent(/Upstairs/);
   });
 });
@@ -151,13 +151,13 @@ describe('a place', () => {
 
   test('opens in the maps app', async () => {
     const { openMapsApp } = await renderPlace('/places/a', []);
-    await pressButton('Open in Maps');
+    await pressControl('Open in Maps');
     expect(openMapsApp).toHaveBeenCalledWith(expect.objectContaining({ lat: 37.5, lng: 127 }));
   });
 
   test("says why it cannot be deleted with the partner's visit", async () => {
     await renderPlace('/places/a', [partnerVisit]);
-    await pressButton('Place options');
+    await pressControl('Place options');
     await chooseSheetAction('Delete place');
     expect(useFeedbackStore.getState().toast.message).toMatch(/^Jun has verified a visit here/);
   });
@@ -173,7 +173,7 @@ describe('the verification form', () => {
     'blocks an empty save with "%s"',
     async (message) => {
       await renderPlace('/verification-form?placeId=a', []);
-      await pressButton('Save');
+      await pressControl('Save');
       expect(screen.getByText(message)).toBeOnTheScreen();
     },
   );
@@ -184,7 +184,7 @@ describe('the verification form', () => {
     ]);
     const write = jest.spyOn(database, 'write');
     await chooseOption('3, It was fine');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(write.mock.calls.map(([{ fields }]) => fields)).toEqual([{ score: 3 }]);
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressControl, seedArchive, stubCallable, typeText } from './support/account';
+import { seedArchive, stubCallable } from './support/account';
+import { pressControl, typeText } from './support/interactions';
 import { renderApp, setOffline } from './support/renderApp';
 
 function stubSignInDetails(details) {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressControl, stubCallable, typeText } from './support/account';
+import { stubCallable } from './support/account';
+import { pressControl, typeText } from './support/interactions';
 import { flushUpdates, renderApp } from './support/renderApp';
 
 const email = 'mina@example.test';

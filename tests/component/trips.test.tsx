@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { chooseSheetAction, pressButton } from './support/interactions';
+import { chooseSheetAction, pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline } from './support/renderApp';
 import { createPhoto, trip } from './support/trips';
 
@@ -46,9 +46,9 @@ describe('the list', () => {
 describe('the form', () => {
   test('opens the album of a new trip', async () => {
     await renderApp('/trips');
-    await pressButton('Add trip');
+    await pressControl('Add trip');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Kyoto');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
   });
 
@@ -56,7 +56,7 @@ describe('the form', () => {
     const { database } = await renderApp('/trip-form?editId=a', { documents: { 'trips/a': trip } });
     const write = jest.spyOn(database, 'write');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Udo');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(write.mock.calls).toEqual([
       [{ kind: 'update', path: TRIP_PATH, fields: { title: 'Udo' } }],
     ]);
@@ -93,21 +93,21 @@ describe('the album', () => {
 
   test('says that it is full instead of opening the picker', async () => {
     await renderAlbum(Array(300).fill('me'));
-    await pressButton('Add photos');
+    await pressControl('Add photos');
     expect(screen.getByText(/^This album is full/)).toBeOnTheScreen();
   });
 
   test('offers Settings when the camera is denied', async () => {
     const { photoPicker, openSystemSettings } = await renderAlbum();
     photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await pressButton('Add photos');
+    await pressControl('Add photos');
     await chooseSheetAction('Take a photo');
     expect(openSystemSettings).toHaveBeenCalled();
   });
 
   test("explains that the partner's photos prevent its deletion", async () => {
     await renderAlbum(['partner']);
-    await pressButton('Trip options');
+    await pressControl('Trip options');
     await chooseSheetAction('Delete trip');
     expect(screen.getByText(/^This album holds photos from Jun/)).toBeOnTheScreen();
   });
@@ -116,14 +116,14 @@ describe('the album', () => {
 describe('the viewer', () => {
   test("offers the partner's photo only as a cover", async () => {
     await renderAlbum(['partner']);
-    await pressButton('Photo 1');
+    await pressControl('Photo 1');
     expect(screen.getByRole('button', { name: 'Set as cover' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Remove|caption/ })).toBeNull();
   });
 
   test('stays on its photo when an earlier one is removed', async () => {
     const { database } = await renderAlbum(['partner', 'me', 'partner']);
-    await pressButton('Photo 2');
+    await pressControl('Photo 2');
     act(() => database.deleteDocument(`couples/${COUPLE_ID}/tripPhotos/0`));
     await flushUpdates();
     expect(screen.getByRole('button', { name: 'Add caption' })).toBeOnTheScreen();
@@ -131,10 +131,10 @@ describe('the viewer', () => {
 
   test('keeps a caption that is too long, with an error', async () => {
     await renderAlbum(['me']);
-    await pressButton('Photo 1');
-    await pressButton('Add caption');
+    await pressControl('Photo 1');
+    await pressControl('Add caption');
     fireEvent.changeText(screen.getByLabelText('Caption'), 'x'.repeat(201));
-    await pressButton('Save caption');
+    await pressControl('Save caption');
     expect(screen.getByText('Keep it to 200 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue('x'.repeat(201));
   });

@@ -4,7 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { addCalendarDays } from '@/lib/domain/calendar';
 import { EMPTY_STREAK } from '@/lib/domain/streak';
 
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const createWorkout = (userId, daysAgo, durationMin) => ({
@@ -35,7 +35,7 @@ test("a partner's minutes are beside the same partner's week before", async () =
 
 test('stepping back shows the earlier week', async () => {
   await renderApp('/week', { documents });
-  await pressButton('Earlier week');
+  await pressControl('Earlier week');
   expect(screen.getByLabelText('Mina: 50 min, 0 the week before')).toBeOnTheScreen();
 });
 
@@ -74,13 +74,13 @@ test('a failed fetch can be retried', async () => {
     prepare: (services) => services.database.setMode('offline', '/places'),
   });
   act(() => database.setMode('online', '/places'));
-  await pressButton('Try again');
+  await pressControl('Try again');
   expect(screen.getByLabelText('Mina: 32 min, 50 the week before')).toBeOnTheScreen();
 });
 
 test('a week that was never loaded says so when offline', async () => {
   await renderApp('/week', { documents });
   setOffline();
-  await pressButton('Earlier week');
+  await pressControl('Earlier week');
   expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
 });

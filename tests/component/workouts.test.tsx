@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton } from './support/interactions';
+import { pressControl } from './support/interactions';
 import { COUPLE_ID, flushUpdates, renderApp, setOffline, today } from './support/renderApp';
 
 const workout = {
@@ -70,9 +70,9 @@ test('a double tap on Save stores one workout', async () => {
 test('a cheer over the limit keeps its draft', async () => {
   const draft = `${'a'.repeat(100)}👏`;
   await renderApp('/workouts', { documents: { 'workouts/a': { ...workout, userId: 'partner' } } });
-  await pressButton('Cheer');
+  await pressControl('Cheer');
   fireEvent.changeText(screen.getByLabelText('Or say something'), draft);
-  await pressButton('Send cheer');
+  await pressControl('Send cheer');
   expect(screen.getByText('Keep it to 100 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue(draft)).toBeOnTheScreen();
 });

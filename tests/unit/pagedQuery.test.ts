@@ -38,10 +38,18 @@ test('a short page ends the list', async () => {
   expect(getResult()).toMatchObject({ hasMore: false, isLoadingMore: false });
 });
 
+test('loading a page does not read the previous one again', async () => {
+  const { database, loadMore } = await observeRanks(7);
+  const observeQuery = jest.spyOn(database, 'observeQuery');
+  await loadMore();
+  expect(observeQuery).toHaveBeenCalledTimes(1);
+});
+
 test('a new record leaves no gap between pages', async () => {
   const { getRanks, loadMore, addRecord } = await observeRanks(7);
   await loadMore();
   addRecord(8);
+  await flushPromises();
   expect(getRanks()).toEqual([8, 7, 6, 5, 4, 3, 2]);
 });
 
@@ -56,6 +64,7 @@ test('a first page that outgrows its maximum size leaves no gap', async () => {
   const { getRanks, loadMore, addRecord } = await observeRanks(6);
   await loadMore();
   for (let rank = 7; rank <= 520; rank += 1) addRecord(rank);
+  await flushPromises();
   await loadMore();
   expect(getRanks()).toEqual(Array.from({ length: 503 }, (_, index) => 520 - index));
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
@@ -22,7 +24,9 @@ function createIosFields(route: string, topic: string) {
 }
 
 function createAndroidFields(route: string) {
-  const android = { priority: 'high', notification: { channel_id: PUSH_CHANNEL_ID } };
+  // A notification that FCM draws keeps only its tag, by which the app later dismisses it.
+  const notification = { channel_id: PUSH_CHANNEL_ID, tag: `${route}#${randomUUID()}` };
+  const android = { priority: 'high', notification };
   return { platform: 2, android, data: { route } };
 }
 

@@ -2,15 +2,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { flushUpdates } from './renderApp';
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
-export function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** A `prepare` function whose callable `name` resolves with each of `results` in turn. */
 export function stubCallable(name, ...results) {
   return ({ database }) => {

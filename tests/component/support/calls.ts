@@ -1,6 +1,6 @@
 import { act } from 'expo-router/testing-library';
 
-import { pressButton } from './interactions';
+import { pressControl } from './interactions';
 import { COUPLE_ID, flushUpdates, renderApp } from './renderApp';
 
 export const CALL_PATH = `couples/${COUPLE_ID}/calls/call`;
@@ -46,7 +46,7 @@ export async function renderIncomingCall() {
 
 export async function renderConnectedCall() {
   const app = await renderIncomingCall();
-  await pressButton('Accept');
+  await pressControl('Accept');
   await flushUpdates();
   return app;
 }

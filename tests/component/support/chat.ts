@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { pressButton } from './interactions';
+import { pressControl } from './interactions';
 import { COUPLE_ID, flushUpdates } from './renderApp';
 
 /** An unread text message from the partner. */
@@ -22,7 +22,7 @@ export function typeMessage(text) {
 
 export async function sendMessage(text) {
   typeMessage(text);
-  await pressButton('Send');
+  await pressControl('Send');
 }
 
 export async function setAppState(state) {

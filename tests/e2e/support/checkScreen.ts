@@ -15,7 +15,9 @@ const WEB_ONLY_RULES = ['document-title', 'meta-viewport', 'scrollable-region-fo
 function createTextScaleStyles(scale) {
   const rules = [...document.querySelectorAll('[dir=auto][style*=font-size]')].map((element) => {
     const fontSize = parseFloat(element.style.fontSize);
-    const isFixed = fontSize > 36 || element.closest('[role=tablist], [aria-hidden=true]');
+    const isFixed =
+      fontSize > 36 ||
+      element.closest('[role=tablist], [aria-hidden=true], [data-testid=day-count]');
     if (isFixed) return '';
     const factor = fontSize >= 28 ? Math.min(scale, 1.15) : scale;
     return `[dir=auto][style='${element.getAttribute('style')}']:not([role=tablist] *, [aria-hidden=true] *) {

@@ -35,10 +35,10 @@ const config: ExpoConfig = {
       backgroundColor: palette.background,
     },
     permissions: ['android.permission.BLUETOOTH_CONNECT'],
+    // WRITE_EXTERNAL_STORAGE stays: the camera needs it below Android 10.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { CallObserver } from '@/components/calls/CallObserver';
 import { MinimizedCall } from '@/components/calls/MinimizedCall';
 import { TabBar, TABS } from '@/components/navigation/TabBar';
+import { TimeZoneObserver } from '@/components/navigation/TimeZoneObserver';
 import { CoupleProvider } from '@/components/shared/CoupleProvider';
 import { StreakObserver } from '@/components/workouts/StreakObserver';
 
@@ -24,6 +25,7 @@ export default function TabsLayout() {
       </Tabs>
       <CallObserver />
       <StreakObserver />
+      <TimeZoneObserver />
     </CoupleProvider>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Photo } from '@/components/shared/Photo';
-import { colors, getTranslucentColor } from '@/constants/colors';
+import { getTranslucentColor } from '@/constants/colors';
 
 const TEXT_SHADE_OPACITY = 0.52;
 

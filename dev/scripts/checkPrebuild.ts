@@ -34,6 +34,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'RECORD_AUDIO',
   'VIBRATE',
   'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
 
 const urlScheme = new URL(WIDGET_URL).protocol.replace(':', '');

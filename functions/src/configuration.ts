@@ -11,7 +11,7 @@ const optionalUrl = createOptionalSchema(z.url());
 const REQUIRED_COMPANIONS = {
   SMTP_URL: ['MAIL_FROM', 'MAGIC_LINK_URL'],
   MEAL_ANALYZER_URL: ['MEAL_ANALYZER_MODEL'],
-  PUSH_GATEWAY_URL: ['PUSH_IOS_TOPIC'],
+  PUSH_GATEWAY_URL: ['PUSH_GATEWAY_KEY', 'PUSH_IOS_TOPIC'],
   TURN_URLS: ['TURN_SECRET'],
 } as const;
 
@@ -24,6 +24,7 @@ const environmentSchema = z
     MEAL_ANALYZER_MODEL: optionalText,
     MEAL_ANALYZER_KEY: optionalText,
     PUSH_GATEWAY_URL: optionalUrl,
+    PUSH_GATEWAY_KEY: optionalText,
     PUSH_IOS_TOPIC: optionalText,
     STUN_URLS: optionalText,
     TURN_URLS: optionalText,
@@ -57,6 +58,8 @@ export interface AnalyzerConfiguration {
 
 export interface PushConfiguration {
   url: string;
+  /** Sent as a bearer token, for the proxy in front of the gateway to check. */
+  key: string;
   iosTopic: string;
 }
 
@@ -86,6 +89,7 @@ export function parseConfiguration(environment: Record<string, string | undefine
     MAIL_FROM = '',
     MAGIC_LINK_URL = '',
     PUSH_GATEWAY_URL,
+    PUSH_GATEWAY_KEY = '',
     PUSH_IOS_TOPIC = '',
   } = data;
   const { MEAL_ANALYZER_URL, MEAL_ANALYZER_MODEL = '', MEAL_ANALYZER_KEY } = data;
@@ -95,7 +99,9 @@ export function parseConfiguration(environment: Record<string, string | undefine
     analyzer: MEAL_ANALYZER_URL
       ? { url: MEAL_ANALYZER_URL, model: MEAL_ANALYZER_MODEL, key: MEAL_ANALYZER_KEY }
       : null,
-    push: PUSH_GATEWAY_URL ? { url: PUSH_GATEWAY_URL, iosTopic: PUSH_IOS_TOPIC } : null,
+    push: PUSH_GATEWAY_URL
+      ? { url: PUSH_GATEWAY_URL, key: PUSH_GATEWAY_KEY, iosTopic: PUSH_IOS_TOPIC }
+      : null,
     ice: {
       stunUrls: splitList(STUN_URLS),
       turn: TURN_URLS ? { urls: splitList(TURN_URLS), secret: TURN_SECRET } : null,

@@ -1,7 +1,7 @@
 import type { Couple, CoupleScope, Member, PublicProfile, User } from '@/types/account';
 import type { Instant } from '@/types/records';
 
-import { formatCalendarDate, toCalendarDate } from './calendar';
+import { formatCalendarDate, isValidTimeZone, toCalendarDate } from './calendar';
 
 /** How long an unlinked couple's records are kept. */
 export const ARCHIVE_DAY_COUNT = 30;
@@ -30,10 +30,13 @@ export function toOwnMember(user: User): Member {
 
 export function createCoupleScope(couple: Couple, user: User): CoupleScope {
   const partnerId = getPartnerId(couple, user.id);
+  const profile = couple.profiles[partnerId] ?? DELETED_PROFILE;
+  // This phone's time zone database can be older than the partner's.
+  const timeZone = isValidTimeZone(profile.timeZone) ? profile.timeZone : 'UTC';
   return {
     couple,
     me: toOwnMember(user),
-    partner: { ...(couple.profiles[partnerId] ?? DELETED_PROFILE), id: partnerId, role: 'partner' },
+    partner: { ...profile, timeZone, id: partnerId, role: 'partner' },
   };
 }
 

@@ -6,6 +6,7 @@ import { getServices } from '@/lib/services/registry';
 import { refreshTimeZone, startAccountSync } from './accountSync';
 import { refreshClock, startClock } from './clockStore';
 import { getIsOnline, useConnectionStore } from './connectionStore';
+import { discardExport } from './exportStore';
 import { loadLocalCache } from './localCache';
 import { outbox } from './outboxStore';
 import { recoverPickedPhoto } from './photoStore';
@@ -57,6 +58,8 @@ function observeForeground(): () => void {
 /** Loads what the phone has stored and starts all background work; resolves with its stop function. */
 export async function startStores(): Promise<() => void> {
   await Promise.all([loadLocalCache(), outbox.load()]);
+  // No screen knows of an earlier launch's export, so nothing else would delete its file.
+  void discardExport();
   recoverPickedPhoto().catch(console.warn);
   const stopFunctions = [
     startClock(),

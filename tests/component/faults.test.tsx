@@ -72,3 +72,26 @@ test('a denied camera offers Settings', async () => {
   await chooseSheetAction('Take a photo');
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
+
+test("a partner's time zone that this phone does not know leaves Home working", async () => {
+  const profiles = { partner: { displayName: 'Jun', avatarPath: null, timeZone: 'Mars/Olympus' } };
+  await renderApp('/', {
+    prepare: ({ database }) => database.setDocument('couples/couple', { profiles }),
+  });
+  expect(screen.getByText('0-day streak')).toBeOnTheScreen();
+});
+
+test('a new time zone reloads the app once the open form has closed', async () => {
+  await renderApp('/workouts');
+  await pressControl('Add workout');
+  const reloadApp = jest.spyOn(globalThis.expo, 'reloadAppAsync');
+  const resolvedOptions = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  resolvedOptions.mockReturnValue({ timeZone: 'Pacific/Chatham' });
+  await flushUpdates();
+  expect(reloadApp).not.toHaveBeenCalled();
+
+  await pressControl('Close');
+  resolvedOptions.mockRestore();
+
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+});

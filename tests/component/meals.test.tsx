@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 
 import { addCalendarDays, formatCalendarDate, getDateInTimeZone } from '@/lib/domain/calendar';
 import { INITIAL_ANALYSIS_FIELDS } from '@/lib/domain/mealAnalysis';

@@ -12,7 +12,12 @@ let requests;
 let reply;
 
 const gateway = createServer(async (request, response) => {
-  requests.push({ method: request.method, url: request.url, body: await json(request) });
+  requests.push({
+    method: request.method,
+    url: request.url,
+    authorization: request.headers.authorization,
+    body: await json(request),
+  });
   if (reply) response.writeHead(reply.status).end(JSON.stringify(reply.body));
 });
 
@@ -32,13 +37,18 @@ async function sendPush(pushPlatform) {
   const { id } = await seedUser();
   await getDocument(getUserPath(id)).update({ pushPlatform, pushToken: pushPlatform && 'token' });
   const url = `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/`;
-  const sender = createGatewayPushSender({ url, iosTopic: 'app.twofold' });
+  const sender = createGatewayPushSender({ url, key: 'secret', iosTopic: 'app.twofold' });
   await sender.send(id, 'Mina', '<b>&"x"', '/chat');
 }
 
 function createExpectedRequest(fields) {
   const notification = { tokens: ['token'], title: 'Mina', message: '<b>&"x"', ...fields };
-  return { method: 'POST', url: '/api/push', body: { notifications: [notification] } };
+  return {
+    method: 'POST',
+    url: '/api/push',
+    authorization: 'Bearer secret',
+    body: { notifications: [notification] },
+  };
 }
 
 test('an iOS push names the topic and nests its route under body', async () => {
@@ -51,7 +61,10 @@ test('an iOS push names the topic and nests its route under body', async () => {
 
 test('an Android push names the channel and no topic', async () => {
   await sendPush('android');
-  const android = { priority: 'high', notification: { channel_id: 'partner' } };
+  const android = {
+    priority: 'high',
+    notification: { channel_id: 'partner', tag: expect.stringMatching(/^\/chat#/) },
+  };
   expect(requests).toEqual([
     createExpectedRequest({ platform: 2, android, data: { route: '/chat' } }),
   ]);

@@ -30,10 +30,13 @@ function createAndroidFields(route: string) {
   return { platform: 2, android, data: { route } };
 }
 
-async function postNotification(gatewayUrl: string, notification: object): Promise<void> {
-  const response = await fetch(`${gatewayUrl.replace(/\/$/, '')}/api/push`, {
+async function postNotification(
+  { url, key }: PushConfiguration,
+  notification: object,
+): Promise<void> {
+  const response = await fetch(`${url.replace(/\/$/, '')}/api/push`, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${key}` },
     body: JSON.stringify({ notifications: [notification] }),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
@@ -50,7 +53,7 @@ export function createGatewayPushSender(configuration: PushConfiguration | null)
       if (!configuration) return logger.info('PUSH_GATEWAY_URL is not set; no push was sent');
       const user = await readRecord<User>(getUserPath(userId));
       if (!user?.pushToken) return;
-      await postNotification(configuration.url, {
+      await postNotification(configuration, {
         tokens: [user.pushToken],
         title,
         message: body,

@@ -1,7 +1,3 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-import { flushUpdates } from './renderApp';
-
 /** A `prepare` function whose callable `name` resolves with each of `results` in turn. */
 export function stubCallable(name, ...results) {
   return ({ database }) => {

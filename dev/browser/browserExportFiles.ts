@@ -19,7 +19,7 @@ export const browserExportFiles: ExportFiles = {
   },
 
   async deleteFiles() {
-    const { name } = await getDirectory();
-    await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
+    const directory = await getDirectory();
+    for await (const name of directory.keys()) await directory.removeEntry(name);
   },
 };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createMemories, createOnThisDayMemories } from '@/lib/domain/memories';
 import {
@@ -16,7 +16,7 @@ import type { Workout } from '@/types/workouts';
 import { useToday } from './clockStore';
 import { useCouple } from './coupleScope';
 import { useFetchedValue } from './fetchedValue';
-import { useRecordList, type RecordList } from './recordList';
+import { useAutoPagination, useRecordList } from './recordList';
 
 /** Records per collection. The preview's limit keeps the reads at launch constant and small. */
 const ON_THIS_DAY_LIMITS = { preview: 3, complete: 200 };
@@ -37,14 +37,6 @@ export function useOnThisDay(extent: keyof typeof ON_THIS_DAY_LIMITS) {
   return { status, retry, memories };
 }
 
-function useAllPages(list: RecordList<unknown>, isEnabled: boolean) {
-  const { records, hasMore, isFromServer, isLoadingMore, loadMore } = list;
-  const needsPage = isEnabled && hasMore && isFromServer && !isLoadingMore;
-  useEffect(() => {
-    if (needsPage) loadMore();
-  }, [needsPage, loadMore, records.length]);
-}
-
 /** The places, meals and workouts within the dates of `trip`. A preview loads one page of each. */
 export function useTripMemories(trip: Trip, extent: 'preview' | 'complete') {
   const visits = useRecordList(
@@ -56,9 +48,9 @@ export function useTripMemories(trip: Trip, extent: 'preview' | 'complete') {
     createTripDatesQuery<Workout>(trip, 'workouts', 'performedOn'),
     'tripWorkouts',
   );
-  useAllPages(visits, extent === 'complete');
-  useAllPages(meals, extent === 'complete');
-  useAllPages(workouts, extent === 'complete');
+  useAutoPagination(visits, extent === 'complete');
+  useAutoPagination(meals, extent === 'complete');
+  useAutoPagination(workouts, extent === 'complete');
 
   const placeIds = listPlaceIds(visits.records);
   const { value: placeNames } = useFetchedValue(

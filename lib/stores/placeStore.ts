@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { getCollectionPath, getRecordPath, splitRecordPath } from '@/lib/domain/paths';
 import { sortVisits, summarizeVerifications } from '@/lib/domain/placeVisits';
@@ -10,15 +10,12 @@ import type { StoredRecord } from '@/types/records';
 
 import { useCouple } from './coupleScope';
 import { useQueuedChanges } from './outboxStore';
-import { useRecordList, type RecordList } from './recordList';
+import { useAutoPagination, useRecordList, type RecordList } from './recordList';
 
 /** Loads every page of `query`, because its records are ordered and filtered on the phone. */
 function useCompleteList<T extends StoredRecord>(query: RecordQuery<T>, cacheName: string) {
   const list = useRecordList(query, cacheName);
-  const { hasMore, isFromServer, isLoadingMore, loadMore, records } = list;
-  useEffect(() => {
-    if (hasMore && isFromServer && !isLoadingMore) loadMore();
-  }, [hasMore, isFromServer, isLoadingMore, loadMore, records.length]);
+  useAutoPagination(list);
   return list;
 }
 

@@ -61,3 +61,12 @@ export function useRecordList<T extends StoredRecord>(
     return { ...state, records, loadMore, retry };
   }, [queryStore, state, changes]);
 }
+
+/** Loads one page of `list` after another while `isEnabled` is true and the server has more. */
+export function useAutoPagination(list: RecordList<unknown>, isEnabled = true): void {
+  const { records, hasMore, isFromServer, isLoadingMore, loadMore } = list;
+  const needsPage = isEnabled && hasMore && isFromServer && !isLoadingMore;
+  useEffect(() => {
+    if (needsPage) loadMore();
+  }, [needsPage, loadMore, records.length]);
+}

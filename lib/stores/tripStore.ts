@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { splitRecordPath } from '@/lib/domain/paths';
 import { pickChangedFields, type TripInput } from '@/lib/domain/trips';
 import { createTripsQuery } from '@/lib/firestore/trips';
@@ -10,7 +8,7 @@ import { getUserId } from './accountStore';
 import { useCouple } from './coupleScope';
 import { outbox } from './outboxStore';
 import { stopPhotoImport } from './photoImportStore';
-import { useRecordList } from './recordList';
+import { useAutoPagination, useRecordList } from './recordList';
 import { createRecordPath, queueChange, queueDeletion } from './recordWrites';
 import { listUnsentPhotoPaths, removeTripPhoto } from './tripPhotoStore';
 
@@ -20,12 +18,10 @@ export function useTrips() {
 
 /** Finds a trip in the shared list, loading older pages as needed. `ready` without one is final. */
 export function useTrip(tripId: string) {
-  const { records, status, hasMore, isFromServer, isLoadingMore, loadMore, retry } = useTrips();
+  const list = useTrips();
+  const { records, status, hasMore, isFromServer, retry } = list;
   const trip = records.find(({ id }) => id === tripId);
-  const needsPage = !trip && hasMore && isFromServer && !isLoadingMore;
-  useEffect(() => {
-    if (needsPage) loadMore();
-  }, [needsPage, loadMore, records.length]);
+  useAutoPagination(list, !trip);
 
   const isSearching = !trip && status === 'ready' && (hasMore || !isFromServer);
   return { trip, status: isSearching ? 'loading' : status, retry };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { EMPTY_STREAK, getDisplayedStreak } from '@/lib/domain/streak';
 import { describeWorkout, type WorkoutInput } from '@/lib/domain/workouts';
@@ -13,7 +13,7 @@ import type { Cheer, StreakSummary, Workout } from '@/types/workouts';
 import { getUserId } from './accountStore';
 import { useToday } from './clockStore';
 import { useCouple } from './coupleScope';
-import { useRecordList } from './recordList';
+import { useAutoPagination, useRecordList } from './recordList';
 import {
   createPhotoAttachment,
   createRecordPath,
@@ -32,13 +32,12 @@ export function useCheers() {
 
 /** Returns the cheers of `workouts` by workout ID, oldest first, loading more pages as needed. */
 export function useCheersByWorkout(workouts: Workout[]): Map<string, Cheer[]> {
-  const { records, hasMore, isLoadingMore, isFromServer, loadMore } = useCheers();
+  const list = useCheers();
+  const { records } = list;
   // A cheer is never older than its workout.
   const oldestCheerTime = records.at(-1)?.createdAt ?? Infinity;
   const needsOlderCheers = workouts.some(({ createdAt }) => createdAt <= oldestCheerTime);
-  useEffect(() => {
-    if (needsOlderCheers && hasMore && isFromServer && !isLoadingMore) loadMore();
-  }, [needsOlderCheers, hasMore, isFromServer, isLoadingMore, loadMore, oldestCheerTime]);
+  useAutoPagination(list, needsOlderCheers);
 
   return useMemo(() => {
     const cheersByWorkout = new Map<string, Cheer[]>();

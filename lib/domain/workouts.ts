@@ -10,6 +10,7 @@ import {
   createTypedNumberSchema,
   MAX_NOTE_LENGTH,
 } from './fieldSchemas';
+import { groupByKey } from './grouping';
 
 export const WORKOUT_TYPES = ['run', 'walk', 'gym', 'cycling', 'swim', 'yoga', 'other'] as const;
 
@@ -70,11 +71,9 @@ export interface WorkoutDay {
 
 /** Groups `workouts` by date, latest first. `today` has a row even when it has no workout. */
 export function groupWorkoutsByDay(workouts: Workout[], today: CalendarDate): WorkoutDay[] {
-  const workoutsByDate = new Map<CalendarDate, Workout[]>([[today, []]]);
-  for (const workout of [...workouts].sort((first, second) => first.createdAt - second.createdAt)) {
-    const { performedOn } = workout;
-    workoutsByDate.set(performedOn, [...(workoutsByDate.get(performedOn) ?? []), workout]);
-  }
+  const oldestFirst = [...workouts].sort((first, second) => first.createdAt - second.createdAt);
+  const workoutsByDate = groupByKey(oldestFirst, ({ performedOn }) => performedOn);
+  if (!workoutsByDate.has(today)) workoutsByDate.set(today, []);
   return [...workoutsByDate]
     .map(([date, dayWorkouts]) => ({ date, workouts: dayWorkouts }))
     .sort((first, second) => (first.date < second.date ? 1 : -1));

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { groupByKey } from '@/lib/domain/grouping';
 import { EMPTY_STREAK, getDisplayedStreak } from '@/lib/domain/streak';
 import { describeWorkout, type WorkoutInput } from '@/lib/domain/workouts';
 import {
@@ -39,16 +40,7 @@ export function useCheersByWorkout(workouts: Workout[]): Map<string, Cheer[]> {
   const needsOlderCheers = workouts.some(({ createdAt }) => createdAt <= oldestCheerTime);
   useAutoPagination(list, needsOlderCheers);
 
-  return useMemo(() => {
-    const cheersByWorkout = new Map<string, Cheer[]>();
-    for (const cheer of records) {
-      cheersByWorkout.set(cheer.workoutId, [
-        cheer,
-        ...(cheersByWorkout.get(cheer.workoutId) ?? []),
-      ]);
-    }
-    return cheersByWorkout;
-  }, [records]);
+  return useMemo(() => groupByKey([...records].reverse(), ({ workoutId }) => workoutId), [records]);
 }
 
 export function useStreak() {

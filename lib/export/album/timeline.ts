@@ -1,4 +1,5 @@
 import { formatCalendarDate } from '@/lib/domain/calendar';
+import { groupByKey } from '@/lib/domain/grouping';
 import { fetchPages } from '@/lib/firestore/fetchPages';
 import type { RecordQuery } from '@/types/database';
 import type { CalendarDate, StoredRecord } from '@/types/records';
@@ -20,22 +21,10 @@ interface TimelineOptions<T extends StoredRecord> {
   createDayRenderer(pageRecords: T[]): DayRenderer<T> | Promise<DayRenderer<T>>;
 }
 
-/** Hermes has no `Map.groupBy`. Keys keep the order of their first occurrence. */
-function groupByKey<T>(values: T[], getKey: (value: T) => string): [string, T[]][] {
-  const groups = new Map<string, T[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key) ?? [];
-    group.push(value);
-    groups.set(key, group);
-  }
-  return [...groups];
-}
-
 /** Renders a link to the first page of each month, under a heading for each year. */
 function renderMonthLinks(links: PageLink[]): HtmlValue {
-  return groupByKey(links, ({ group }) => group.slice(0, 4)).map(([year, yearLinks]) => {
-    const buttons = groupByKey(yearLinks, ({ group }) => group).map(([month, pages]) => {
+  return [...groupByKey(links, ({ group }) => group.slice(0, 4))].map(([year, yearLinks]) => {
+    const buttons = [...groupByKey(yearLinks, ({ group }) => group)].map(([month, pages]) => {
       const recordCount = pages.reduce((sum, page) => sum + page.recordCount, 0);
       return markup`<a class="button" href="${pages[0]?.file}">${formatCalendarDate(`${month}-01`, 'MMM')} <small>${recordCount.toLocaleString('en-US')}</small></a>`;
     });
@@ -55,7 +44,7 @@ export async function writeTimeline<T extends StoredRecord>(
     formatTitle: (month) => formatCalendarDate(`${month}-01`, 'MMMM yyyy'),
     async renderRecords(records) {
       const renderDay = await createDayRenderer(records);
-      return groupByKey(records, getDate).map(([date, dayRecords]) => [
+      return [...groupByKey(records, getDate)].map(([date, dayRecords]) => [
         renderDayHeading(date),
         renderDay(dayRecords),
       ]);

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -17,7 +18,6 @@ import {
 import { getServices } from '@/lib/services/registry';
 import type { CalendarDate } from '@/types/records';
 
-const WEEK_LENGTH = 7;
 const DAY_WIDTH = 44;
 
 interface MealDayPickerProps {
@@ -62,8 +62,8 @@ function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps) {
 export function MealDayPicker({ date, today, latestDate, onChange }: MealDayPickerProps) {
   const { DatePicker } = getServices();
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_CONTENT_STYLE.paddingHorizontal;
-  const weekIndex = Math.floor(countDaysBetween(date, latestDate) / WEEK_LENGTH);
-  const lastStripDate = addCalendarDays(latestDate, -weekIndex * WEEK_LENGTH);
+  const weekIndex = Math.floor(countDaysBetween(date, latestDate) / daysInWeek);
+  const lastStripDate = addCalendarDays(latestDate, -weekIndex * daysInWeek);
 
   function selectDate(nextDate: CalendarDate) {
     playSelectionHaptic();
@@ -93,13 +93,13 @@ export function MealDayPicker({ date, today, latestDate, onChange }: MealDayPick
           <IconButton
             icon="chevron-back"
             label="Previous week"
-            onPress={() => selectDate(addCalendarDays(date, -WEEK_LENGTH))}
+            onPress={() => selectDate(addCalendarDays(date, -daysInWeek))}
           />
           <IconButton
             icon="chevron-forward"
             label="Next week"
             isDisabled={weekIndex === 0}
-            onPress={() => selectDate(addCalendarDays(date, WEEK_LENGTH))}
+            onPress={() => selectDate(addCalendarDays(date, daysInWeek))}
           />
         </View>
       </View>
@@ -108,9 +108,9 @@ export function MealDayPicker({ date, today, latestDate, onChange }: MealDayPick
         role="radiogroup"
         aria-label="Days"
         className="flex-row justify-between self-center"
-        style={{ width: Math.max(contentWidth, WEEK_LENGTH * DAY_WIDTH) }}
+        style={{ width: Math.max(contentWidth, daysInWeek * DAY_WIDTH) }}
       >
-        {listDatesEndingOn(lastStripDate, WEEK_LENGTH).map((stripDate) => (
+        {listDatesEndingOn(lastStripDate, daysInWeek).map((stripDate) => (
           <DayButton
             key={stripDate}
             date={stripDate}

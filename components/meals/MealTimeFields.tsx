@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { DateTimeField } from '@/components/shared/form/DateField';
 import { Notice } from '@/components/shared/Notice';
 import { formatClockTime, formatDayHeading, toCalendarDate } from '@/lib/domain/calendar';
@@ -5,7 +7,7 @@ import { useClockStore } from '@/lib/stores/clockStore';
 import type { Instant } from '@/types/records';
 
 /** A photo that was taken closer than this to the meal's time is not worth a suggestion. */
-const MIN_SUGGESTION_GAP_MS = 15 * 60_000;
+const MIN_SUGGESTION_GAP_MS = 15 * millisecondsInMinute;
 
 interface MealTimeFieldsProps {
   value: Instant;

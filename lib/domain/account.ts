@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Instant } from '@/types/records';
@@ -10,7 +11,7 @@ export const MAX_NAME_LENGTH = 30;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAGIC_LINK_LIFETIME_MINUTES = 15;
 
-const RECENT_SIGN_IN_MS = 5 * 60_000;
+const RECENT_SIGN_IN_MS = 5 * millisecondsInMinute;
 
 /** Deleting an account and changing its address need a recent sign-in. */
 export function isRecentSignIn(signedInAt: Instant, now: Instant): boolean {

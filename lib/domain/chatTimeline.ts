@@ -1,11 +1,13 @@
 // Turns the loaded messages into the rows of the chat.
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import type { Message, MessageItem, QueuedMessage, TimelineItem } from '@/types/chat';
 
 import { toCalendarDate } from './calendar';
 import { isCallMessage } from './chat';
 
-const GROUP_GAP_MS = 5 * 60_000;
-const SEPARATOR_GAP_MS = 60 * 60_000;
+const GROUP_GAP_MS = 5 * millisecondsInMinute;
+const SEPARATOR_GAP_MS = millisecondsInHour;
 
 /** Both lists are oldest first. */
 export interface Conversation {

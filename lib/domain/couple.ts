@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Couple, CoupleScope, Member, PublicProfile, User } from '@/types/account';
 import type { Instant } from '@/types/records';
 
@@ -45,7 +47,7 @@ export function getMember({ me, partner }: CoupleScope, userId: string): Member 
 }
 
 export function calculatePurgeTime(unlinkedAt: Instant): Instant {
-  return unlinkedAt + ARCHIVE_DAY_COUNT * 86_400_000;
+  return unlinkedAt + ARCHIVE_DAY_COUNT * millisecondsInDay;
 }
 
 /** Whether `couple` is unlinked and can still be read and restored at `now`. */

@@ -1,8 +1,9 @@
+import { millisecondsInHour, minutesInDay } from 'date-fns/constants';
+
 import type { Instant } from '@/types/records';
 
 import { getDateInTimeZone } from './calendar';
 
-const MINUTES_PER_DAY = 24 * 60;
 const NIGHT_START_HOUR = 22;
 const NIGHT_END_HOUR = 7;
 
@@ -11,7 +12,7 @@ function getMinuteOfDay(now: Instant, timeZone: string): number {
     .toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' })
     .split(':')
     .map(Number);
-  return (hour * 60 + minute) % MINUTES_PER_DAY;
+  return (hour * 60 + minute) % minutesInDay;
 }
 
 /** Two zones with different names but the same clock, such as Seoul and Tokyo, do not differ. */
@@ -30,7 +31,9 @@ export function isNightTime(now: Instant, timeZone: string): boolean {
 /** Returns the whole hours until `date` has ended in every one of `timeZones`, rounded down. */
 export function countHoursUntilDateEnds(now: Instant, date: string, timeZones: string[]): number {
   const isOpenAfter = (hourCount: number) =>
-    timeZones.some((timeZone) => getDateInTimeZone(now + hourCount * 3_600_000, timeZone) <= date);
+    timeZones.some(
+      (timeZone) => getDateInTimeZone(now + hourCount * millisecondsInHour, timeZone) <= date,
+    );
   // Stepping through the hours stays correct on days that daylight saving lengthens or shortens.
   let hourCount = 0;
   while (isOpenAfter(hourCount + 1)) hourCount += 1;

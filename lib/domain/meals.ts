@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Meal, MealTime, MealType } from '@/types/meals';
@@ -6,8 +7,6 @@ import type { Instant } from '@/types/records';
 import { formatClockTime, toCalendarDate } from './calendar';
 import { createOptionalTextSchema, MAX_NOTE_LENGTH } from './fieldSchemas';
 import { getNutrition } from './nutrition';
-
-const MINUTE_MS = 60_000;
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 
@@ -36,14 +35,14 @@ export function createMealTime(eatenAt: Instant): MealTime {
 
 /** Returns the instant at which this device's clock shows the meal's original date and time. */
 export function toDeviceClockInstant({ eatenAt, utcOffsetMin }: MealTime): Instant {
-  const authorClock = new Date(eatenAt + utcOffsetMin * MINUTE_MS).toISOString();
+  const authorClock = new Date(eatenAt + utcOffsetMin * millisecondsInMinute).toISOString();
   // Without its "Z" suffix, an ISO date and time is parsed in the device's time zone.
   return new Date(authorClock.slice(0, -1)).getTime();
 }
 
 /** Formats the time of day that the author's clock showed. */
 export function formatMealTime({ eatenAt, utcOffsetMin }: MealTime): string {
-  return formatClockTime(eatenAt + utcOffsetMin * MINUTE_MS, 'UTC');
+  return formatClockTime(eatenAt + utcOffsetMin * millisecondsInMinute, 'UTC');
 }
 
 /**
@@ -57,7 +56,7 @@ export function createMealSchema(getNow: () => Instant, existing?: MealTime) {
     time: z
       .number()
       .refine(
-        (instant) => isUnchanged(instant) || instant < getNow() + MINUTE_MS,
+        (instant) => isUnchanged(instant) || instant < getNow() + millisecondsInMinute,
         "The time can't be in the future.",
       )
       .transform((instant): MealTime => {

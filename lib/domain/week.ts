@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Meal } from '@/types/meals';
@@ -15,8 +16,6 @@ import {
 } from './calendar';
 import { formatCount } from './text';
 
-export const DAYS_PER_WEEK = 7;
-
 export const NO_ACTIVITY: ActivityTotals = { minutes: 0, distanceKm: 0 };
 
 export interface WeekRecords {
@@ -32,16 +31,16 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 }
 
 export function addWeeks(weekStart: CalendarDate, weekCount: number): CalendarDate {
-  return addCalendarDays(weekStart, weekCount * DAYS_PER_WEEK);
+  return addCalendarDays(weekStart, weekCount * daysInWeek);
 }
 
 export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
-  return listDatesEndingOn(addCalendarDays(weekStart, DAYS_PER_WEEK - 1), DAYS_PER_WEEK);
+  return listDatesEndingOn(addCalendarDays(weekStart, daysInWeek - 1), daysInWeek);
 }
 
 /** Returns `Jan 4 – 10` or `Dec 28 – Jan 3`, with the year unless the week ends in today's. */
 export function formatWeekRange(weekStart: CalendarDate, today: CalendarDate): string {
-  const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+  const weekEnd = addCalendarDays(weekStart, daysInWeek - 1);
   const endPattern = weekEnd.slice(0, 7) === weekStart.slice(0, 7) ? 'd' : 'MMM d';
   const yearPattern = weekEnd.slice(0, 4) === today.slice(0, 4) ? '' : ', yyyy';
   return `${formatCalendarDate(weekStart, 'MMM d')} – ${formatCalendarDate(weekEnd, endPattern + yearPattern)}`;
@@ -98,7 +97,7 @@ export function describeWeek({ week, previousWeek }: WeekRecap, isCurrentWeek: b
   const minutes = sumWeekMinutes(week);
   const addedDayCount = week.countedDayCount - previousWeek.countedDayCount;
   const addedMinutes = minutes - sumWeekMinutes(previousWeek);
-  if (week.countedDayCount === DAYS_PER_WEEK) return 'All seven days, together. What a week.';
+  if (week.countedDayCount === daysInWeek) return 'All seven days, together. What a week.';
   if (addedDayCount > 0) {
     return `${formatCount(addedDayCount, 'more day')} together than the week before.`;
   }

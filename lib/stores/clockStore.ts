@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { create } from 'zustand';
 
 import { getDateInTimeZone, toCalendarDate } from '@/lib/domain/calendar';
 import type { CalendarDate, Instant } from '@/types/records';
-
-const MINUTE_MS = 60_000;
 
 /** The current time, to the minute. Select a derived value, so a view renders only on its change. */
 export const useClockStore = create<{ now: Instant }>(() => ({ now: Date.now() }));
@@ -17,7 +16,7 @@ export function startClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function handleTick() {
     refreshClock();
-    timer = setTimeout(handleTick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(handleTick, millisecondsInMinute - (Date.now() % millisecondsInMinute));
   }
   handleTick();
   return () => clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomBytes } from 'node:crypto';
 
 import { getAuth } from 'firebase-admin/auth';
@@ -38,7 +39,7 @@ function getMagicLinkDocument(token: string) {
 /** Stores the hash of a new token for `email`, and returns the token. */
 export async function issueMagicLink(email: string, now: Instant): Promise<string> {
   const token = randomBytes(32).toString('hex');
-  const expiresAt = new Date(now + MAGIC_LINK_LIFETIME_MINUTES * 60_000);
+  const expiresAt = new Date(now + MAGIC_LINK_LIFETIME_MINUTES * millisecondsInMinute);
   await getMagicLinkDocument(token).create({ email, isUsed: false, expiresAt });
   return token;
 }

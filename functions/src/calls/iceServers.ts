@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { createHmac } from 'node:crypto';
 
 import type { IceServer } from '@/types/calls';
@@ -6,7 +7,7 @@ import type { Instant } from '@/types/records';
 import type { IceConfiguration } from '../configuration';
 
 /** An ICE restart authenticates again, so the credential has to outlast the longest call. */
-const TURN_CREDENTIAL_LIFETIME_SECONDS = 24 * 3_600;
+const TURN_CREDENTIAL_LIFETIME_SECONDS = secondsInDay;
 
 /** TURN credentials follow coturn's `use-auth-secret` scheme; the secret stays on the server. */
 export function createIceServers(

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
@@ -25,7 +26,6 @@ import { consumeRateLimits, refundRateLimits, type RateLimit } from '../shared/r
 import { readAnalyzerInput } from './analyzerInput';
 
 export const DAILY_ATTEMPT_LIMIT = 100;
-const DAY_MS = 24 * 3_600_000;
 
 /** The time that an attempt gets, after the analyzer's timeout, to store its outcome. */
 const DEADLINE_MARGIN_MS = 5_000;
@@ -62,7 +62,7 @@ function updateMealIf(
 /** Resolves with `false` if `limit` is exhausted. */
 async function tryConsumeDailyLimit(limit: RateLimit): Promise<boolean> {
   try {
-    await consumeRateLimits([limit], DAY_MS);
+    await consumeRateLimits([limit], millisecondsInDay);
     return true;
   } catch (error) {
     if (error instanceof HttpsError && error.code === 'resource-exhausted') return false;

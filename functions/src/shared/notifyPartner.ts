@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as logger from 'firebase-functions/logger';
 
 import { getPartnerId } from '@/lib/domain/couple';
@@ -22,7 +23,7 @@ interface PartnerNotification {
 }
 
 /** Outlasts the period in which an event can be delivered again. */
-const RECEIPT_LIFETIME_MS = 8 * 24 * 3_600_000;
+const RECEIPT_LIFETIME_MS = 8 * millisecondsInDay;
 
 function claimReceipt(recordPath: string): Promise<boolean> {
   const receipt = getDocument(`pushReceipts/${hashToDocumentId(recordPath)}`);

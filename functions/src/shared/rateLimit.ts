@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
@@ -7,8 +8,6 @@ import type { Instant, StoredRecord } from '@/types/records';
 import { createRefusal } from './callable';
 import { getDocument, readRecord, runTransaction } from './firestore';
 import { hashToDocumentId } from './hash';
-
-const HOUR_MS = 3_600_000;
 
 export interface RateLimit {
   /** Identifies the action and its subject, such as `invite:user:abc`. Only its hash is stored. */
@@ -29,7 +28,10 @@ export function getClientAddress({ rawRequest }: CallableRequest): string {
 }
 
 /** Counts one attempt against every limit, or refuses with the time at which to retry. */
-export function consumeRateLimits(limits: RateLimit[], windowMs = HOUR_MS): Promise<void> {
+export function consumeRateLimits(
+  limits: RateLimit[],
+  windowMs = millisecondsInHour,
+): Promise<void> {
   return runTransaction(async (transaction) => {
     const now = Date.now();
     const windows = await Promise.all(
@@ -42,7 +44,7 @@ export function consumeRateLimits(limits: RateLimit[], windowMs = HOUR_MS): Prom
     const exhaustedWindows = windows.filter(({ limit, count }) => count >= limit.maxCount);
     if (exhaustedWindows.length > 0) {
       const retryAt = Math.max(...exhaustedWindows.map(({ expiresAt }) => expiresAt));
-      const minuteCount = Math.ceil((retryAt - now) / 60_000);
+      const minuteCount = Math.ceil((retryAt - now) / millisecondsInMinute);
       const delay =
         minuteCount > 90
           ? formatCount(Math.ceil(minuteCount / 60), 'hour')

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { MissingPlace } from '@/components/places/MissingPlace';
 import { PlaceForm } from '@/components/places/PlaceForm';
-import { useFirstDefined } from '@/components/places/useFirstDefined';
+import { useFirstDefined } from '@/components/shared/form/useFirstDefined';
 import { usePlace } from '@/lib/stores/placeStore';
 
 export default function PlaceFormScreen() {

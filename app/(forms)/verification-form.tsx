@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { MissingPlace } from '@/components/places/MissingPlace';
-import { useFirstDefined } from '@/components/places/useFirstDefined';
 import { VerificationForm } from '@/components/places/VerificationForm';
+import { useFirstDefined } from '@/components/shared/form/useFirstDefined';
 import { useCouple } from '@/lib/stores/coupleScope';
 import { usePlace, usePlaceVerifications } from '@/lib/stores/placeStore';
 

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
-import { ActionSheet, type SheetAction } from '@/components/shared/ActionSheet';
+import type { SheetAction } from '@/components/shared/ActionSheet';
 import { confirmDeletion } from '@/components/shared/confirmDeletion';
-import { IconButton } from '@/components/shared/IconButton';
+import { OptionsMenu } from '@/components/shared/OptionsMenu';
 import { describeMeal } from '@/lib/domain/meals';
 import { getNutrition } from '@/lib/domain/nutrition';
 import { correctMeal, deleteMeal } from '@/lib/stores/mealStore';
@@ -51,21 +49,13 @@ function listMealActions(meal: Meal): SheetAction[] {
 
 /** The actions on the user's own meal. */
 export function MealMenu({ meal, isOnPhoto }: { meal: Meal; isOnPhoto: boolean }) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Options for ${meal.mealType}`}
-        variant={isOnPhoto ? 'overlay' : 'secondary'}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={describeMeal(meal)}
-        actions={listMealActions(meal)}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <OptionsMenu
+      label={`Options for ${meal.mealType}`}
+      variant={isOnPhoto ? 'overlay' : 'secondary'}
+
+      title={describeMeal(meal)}
+      actions={listMealActions(meal)}
+    />
   );
 }

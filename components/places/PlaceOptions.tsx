@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
-import { ActionSheet } from '@/components/shared/ActionSheet';
 import { confirmDeletion } from '@/components/shared/confirmDeletion';
-import { IconButton } from '@/components/shared/IconButton';
 import { navigateBack } from '@/components/shared/navigateBack';
+import { OptionsMenu } from '@/components/shared/OptionsMenu';
 import { getPlaceDeletionRefusal } from '@/lib/domain/places';
 import { useCouple } from '@/lib/stores/coupleScope';
 import { showToast } from '@/lib/stores/feedbackStore';
@@ -29,32 +26,24 @@ async function confirmPlaceDeletion(place: Place, partner: Member) {
 
 export function PlaceOptions({ place }: { place: Place }) {
   const { partner } = useCouple();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Place options"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={place.name}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          {
-            icon: 'create-outline',
-            label: 'Edit place',
-            onPress: () => openPlaceForm({ editId: place.id }),
-          },
-          {
-            icon: 'trash-outline',
-            label: 'Delete place',
-            isDestructive: true,
-            onPress: () => confirmPlaceDeletion(place, partner),
-          },
-        ]}
-      />
-    </>
+    <OptionsMenu
+      label="Place options"
+
+      title={place.name}
+      actions={[
+        {
+          icon: 'create-outline',
+          label: 'Edit place',
+          onPress: () => openPlaceForm({ editId: place.id }),
+        },
+        {
+          icon: 'trash-outline',
+          label: 'Delete place',
+          isDestructive: true,
+          onPress: () => confirmPlaceDeletion(place, partner),
+        },
+      ]}
+    />
   );
 }

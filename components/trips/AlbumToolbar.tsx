@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionSheet } from '@/components/shared/ActionSheet';
 import { AppText } from '@/components/shared/AppText';
 import { confirmDeletion } from '@/components/shared/confirmDeletion';
 import { IconButton } from '@/components/shared/IconButton';
 import { navigateBack } from '@/components/shared/navigateBack';
+import { OptionsMenu } from '@/components/shared/OptionsMenu';
 import { formatCount } from '@/lib/domain/text';
 import { findDeletionObstacle } from '@/lib/domain/trips';
 import { useCouple } from '@/lib/stores/coupleScope';
@@ -28,7 +27,6 @@ interface AlbumToolbarProps {
 export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolbarProps) {
   const { me, partner } = useCouple();
   const insets = useSafeAreaInsets();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const variant = isOpaque ? 'secondary' : 'overlay';
 
   async function confirmTripDeletion() {
@@ -65,16 +63,11 @@ export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolba
           <IconButton variant="primary" icon="add" label="Add to album" onPress={onAddPhotos} />
         </>
       )}
-      <IconButton
+      <OptionsMenu
         variant={variant}
-        icon="ellipsis-horizontal"
         label="Trip options"
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
+
         title={trip.title}
-        onClose={() => setIsMenuOpen(false)}
         actions={[
           {
             icon: 'create-outline',

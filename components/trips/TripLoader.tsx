@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListFallback } from '@/components/shared/ListFallback';
-import { Screen, ScrollContent } from '@/components/shared/Screen';
-import { TitleBar } from '@/components/shared/TitleBar';
+import { FallbackScreen } from '@/components/shared/FallbackScreen';
 import { useTrip } from '@/lib/stores/tripStore';
 import type { Trip } from '@/types/trips';
 
@@ -16,20 +14,17 @@ export function TripLoader({ tripId, renderScreen }: TripLoaderProps) {
   const { trip, ...list } = useTrip(tripId);
   if (trip) return renderScreen(trip);
   return (
-    <Screen hue="trips">
-      <TitleBar title="trip" navigation="back" />
-      <ScrollContent>
-        <ListFallback
-          list={list}
-          skeletonHeights={[216, 112, 112]}
-          empty={{
-            icon: 'airplane',
-            hue: 'trips',
-            title: "This trip isn't here anymore",
-            message: 'It was deleted, along with its album.',
-          }}
-        />
-      </ScrollContent>
-    </Screen>
+    <FallbackScreen
+      title="trip"
+      navigation="back"
+      list={list}
+      skeletonHeights={[216, 112, 112]}
+      empty={{
+        icon: 'airplane',
+        hue: 'trips',
+        title: "This trip isn't here anymore",
+        message: 'It was deleted, along with its album.',
+      }}
+    />
   );
 }

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ListFallback } from '@/components/shared/ListFallback';
-import { Screen, ScrollContent } from '@/components/shared/Screen';
+import { FallbackScreen } from '@/components/shared/FallbackScreen';
 import { ScreenStack } from '@/components/shared/ScreenStack';
-import { TitleBar } from '@/components/shared/TitleBar';
 import { useArchives } from '@/lib/stores/archiveStore';
 import { CoupleScopeContext } from '@/lib/stores/coupleScope';
 
@@ -21,20 +19,18 @@ export default function ArchiveLayout() {
     );
   }
   return (
-    <Screen hue="partner" edges={['top', 'bottom']}>
-      <TitleBar title="archive" navigation="back" />
-      <ScrollContent>
-        <ListFallback
-          list={list}
-          skeletonHeights={[200, 300]}
-          empty={{
-            icon: 'archive',
-            hue: 'partner',
-            title: 'This archive has ended',
-            message: 'Its records are no longer kept.',
-          }}
-        />
-      </ScrollContent>
-    </Screen>
+    <FallbackScreen
+      title="archive"
+      navigation="back"
+      edges={['top', 'bottom']}
+      list={list}
+      skeletonHeights={[200, 300]}
+      empty={{
+        icon: 'archive',
+        hue: 'partner',
+        title: 'This archive has ended',
+        message: 'Its records are no longer kept.',
+      }}
+    />
   );
 }

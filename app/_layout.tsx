@@ -18,7 +18,7 @@ export { ScreenErrorBoundary as ErrorBoundary } from '@/components/shared/Screen
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
-export default function RootLayout() {
+export default function AppLayout() {
   const isReady = useAppStartup();
   const status = useAccountStatus();
   if (!isReady) return null;

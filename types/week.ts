@@ -6,7 +6,7 @@ export interface ActivityTotals {
   distanceKm: number;
 }
 
-export interface DaySummary {
+export interface DayActivity {
   date: CalendarDate;
   /** By user ID; a member without a workout has no entry. */
   minutesByUser: Record<string, number>;
@@ -15,7 +15,7 @@ export interface DaySummary {
 
 export interface WeekSummary {
   /** Monday to Sunday. */
-  days: DaySummary[];
+  days: DayActivity[];
   countedDayCount: number;
   /** By user ID; a member without a workout has no entry. */
   activityByUser: Record<string, ActivityTotals>;

@@ -7,7 +7,7 @@ import { TimeZoneObserver } from '@/components/navigation/TimeZoneObserver';
 import { CoupleProvider } from '@/components/shared/CoupleProvider';
 import { StreakObserver } from '@/components/workouts/StreakObserver';
 
-export default function TabsLayout() {
+export default function TabNavigator() {
   return (
     <CoupleProvider>
       <Tabs

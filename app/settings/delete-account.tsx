@@ -10,7 +10,7 @@ import { useArchives } from '@/lib/stores/archiveStore';
 import { useLinkedCouple } from '@/lib/stores/coupleScope';
 import { useCurrentUser } from '@/lib/stores/profile';
 
-export default function DeleteAccountScreen() {
+export default function AccountDeletionScreen() {
   const user = useCurrentUser();
   const scope = useLinkedCouple();
   const { archives } = useArchives();

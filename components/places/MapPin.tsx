@@ -6,7 +6,7 @@ import { colors, getTranslucentColor } from '@/constants/colors';
 import type { PlaceStatus } from '@/types/places';
 
 import { statusAppearances } from './placeAppearance';
-import { Stars } from './StatusBadge';
+import { Stars } from './Stars';
 
 /** `status` is omitted for a position that is not a place yet. */
 export function MapPin({ status, isSelected }: { status?: PlaceStatus; isSelected: boolean }) {

@@ -1,23 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Icon } from '@/components/shared/Icon';
-import { getTranslucentColor, type ColorName } from '@/constants/colors';
+import { getTranslucentColor } from '@/constants/colors';
 import { placeStatusLabels } from '@/lib/domain/places';
 import type { PlaceStatus } from '@/types/places';
 
 import { statusAppearances } from './placeAppearance';
-
-export function Stars({ count, color, size }: { count: number; color: ColorName; size: number }) {
-  if (count === 0) return null;
-  return (
-    <View className="flex-row gap-px">
-      {Array.from({ length: count }, (_, index) => (
-        <Icon key={index} name="star" color={color} size={size} />
-      ))}
-    </View>
-  );
-}
+import { Stars } from './Stars';
 
 export function StatusBadge({ status }: { status: PlaceStatus }) {
   const { color, starCount } = statusAppearances[status];

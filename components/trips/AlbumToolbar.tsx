@@ -7,7 +7,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { navigateBack } from '@/components/shared/navigateBack';
 import { OptionsMenu } from '@/components/shared/OptionsMenu';
 import { formatCount } from '@/lib/domain/text';
-import { findDeletionObstacle } from '@/lib/domain/trips';
+import { getTripDeletionRefusal } from '@/lib/domain/trips';
 import { useCouple } from '@/lib/stores/coupleScope';
 import { showToast } from '@/lib/stores/feedbackStore';
 import type { Album } from '@/lib/stores/tripPhotoStore';
@@ -30,11 +30,11 @@ export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolba
   const variant = isOpaque ? 'secondary' : 'overlay';
 
   async function confirmTripDeletion() {
-    const obstacle = findDeletionObstacle(trip, me.id, {
+    const refusal = getTripDeletionRefusal(trip, me.id, {
       displayName: partner.displayName,
       hasPhotos: album.photos.some(({ uploaderId }) => uploaderId !== me.id),
     });
-    if (obstacle) return showToast({ message: obstacle, tone: 'error' });
+    if (refusal) return showToast({ message: refusal, tone: 'error' });
     const photoSummary =
       album.photoCount > 0 ? `, with ${formatCount(album.photoCount, 'photo')}` : '';
     const dialog = {

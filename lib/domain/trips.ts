@@ -114,7 +114,7 @@ export function listMonthDays(trip: TripDates): string[] {
 }
 
 /** Returns why `userId` cannot delete `trip`, in the user's words, or `null` if they can. */
-export function findDeletionObstacle(
+export function getTripDeletionRefusal(
   { createdBy }: Pick<Trip, 'createdBy'>,
   userId: string,
   partner: { displayName: string; hasPhotos: boolean },

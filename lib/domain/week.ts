@@ -4,7 +4,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Meal } from '@/types/meals';
 import type { Place } from '@/types/places';
 import type { CalendarDate } from '@/types/records';
-import type { ActivityTotals, DaySummary, WeekRecap, WeekSummary } from '@/types/week';
+import type { ActivityTotals, DayActivity, WeekRecap, WeekSummary } from '@/types/week';
 import type { Cheer, Workout } from '@/types/workouts';
 
 import {
@@ -46,7 +46,7 @@ export function formatWeekRange(weekStart: CalendarDate, today: CalendarDate): s
   return `${formatCalendarDate(weekStart, 'MMM d')} – ${formatCalendarDate(weekEnd, endPattern + yearPattern)}`;
 }
 
-function summarizeDay(date: CalendarDate, workouts: Workout[]): DaySummary {
+function summarizeDay(date: CalendarDate, workouts: Workout[]): DayActivity {
   const minutesByUser: Record<string, number> = {};
   for (const { userId, durationMin, performedOn } of workouts) {
     if (performedOn === date) minutesByUser[userId] = (minutesByUser[userId] ?? 0) + durationMin;
@@ -80,7 +80,7 @@ export function summarizeWeek(weekStart: CalendarDate, records: WeekRecords): We
   };
 }
 
-export function sumDayMinutes({ minutesByUser }: DaySummary): number {
+export function sumDayMinutes({ minutesByUser }: DayActivity): number {
   return Object.values(minutesByUser).reduce((sum, minutes) => sum + minutes, 0);
 }
 

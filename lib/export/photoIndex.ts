@@ -11,14 +11,14 @@ const photoKindLabels = {
   trips: 'Trip photo',
 };
 
-export interface PhotoDetails {
+export interface PhotoMetadata {
   /** Also the photo's directory in the ZIP. */
   kind: keyof typeof photoKindLabels;
   date: CalendarDate;
   authorName: string;
 }
 
-export interface IndexedPhoto extends PhotoDetails {
+export interface IndexedPhoto extends PhotoMetadata {
   photoPath: string;
   file: string;
   isWritten: boolean;
@@ -26,7 +26,7 @@ export interface IndexedPhoto extends PhotoDetails {
 
 export type PhotoIndex = ReturnType<typeof createPhotoIndex>;
 
-export function describePhoto({ kind, authorName, date }: PhotoDetails): string {
+export function describePhoto({ kind, authorName, date }: PhotoMetadata): string {
   return `${photoKindLabels[kind]} by ${authorName}, ${formatCalendarDate(date)}`;
 }
 
@@ -41,7 +41,7 @@ export function createPhotoIndex() {
     findPhoto: (photoPath: string) => photosByPath.get(photoPath),
 
     /** Returns the photo's file. Its name has a sequence number and no text from a user. */
-    addPhoto(photoPath: string, details: PhotoDetails): string {
+    addPhoto(photoPath: string, details: PhotoMetadata): string {
       const sequenceNumber = String(photosByPath.size + 1).padStart(5, '0');
       const file = `photos/${details.kind}/${details.date}_${sequenceNumber}.jpg`;
       const photo = photosByPath.get(photoPath) ?? {

@@ -12,7 +12,7 @@ import type { TripPhoto } from '@/types/trips';
 import type { Workout } from '@/types/workouts';
 
 import type { ExportContext } from './context';
-import type { PhotoDetails } from './photoIndex';
+import type { PhotoMetadata } from './photoIndex';
 
 /** Typing state is not a record, and media is exported as files. */
 type ExportedCollection = Exclude<CoupleCollection, 'presence' | 'media'>;
@@ -20,7 +20,7 @@ type ExportedCollection = Exclude<CoupleCollection, 'presence' | 'media'>;
 export type RecordCounts = Record<ExportedCollection, number>;
 
 type PhotoReference = [
-  kind: PhotoDetails['kind'],
+  kind: PhotoMetadata['kind'],
   photoPath: string | null,
   authorId: string,
   date: CalendarDate,

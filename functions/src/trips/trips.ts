@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createCoupleScope } from '@/lib/domain/couple';
 import { documentIdSchema } from '@/lib/domain/fieldSchemas';
 import { getRecordPath } from '@/lib/domain/paths';
-import { findDeletionObstacle, listMonthDays } from '@/lib/domain/trips';
+import { getTripDeletionRefusal, listMonthDays } from '@/lib/domain/trips';
 import type { Trip } from '@/types/trips';
 
 import { createRefusal, defineCoupleCallable } from '../shared/callable';
@@ -19,11 +19,11 @@ export const deleteTrip = defineCoupleCallable(
       const trip = await readRecord<Trip>(getRecordPath(coupleId, 'trips', tripId), transaction);
       if (!trip) return;
       const { docs } = await transaction.get(getAlbumQuery(coupleId, tripId).select('uploaderId'));
-      const obstacle = findDeletionObstacle(trip, user.id, {
+      const refusal = getTripDeletionRefusal(trip, user.id, {
         displayName: createCoupleScope(couple, user).partner.displayName,
         hasPhotos: docs.some((photo) => photo.get('uploaderId') !== user.id),
       });
-      if (obstacle) throw createRefusal('failed-precondition', obstacle);
+      if (refusal) throw createRefusal('failed-precondition', refusal);
       for (const { ref } of docs) transaction.delete(ref);
       transaction.delete(getDocument(trip.documentPath));
     }),

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { INITIAL_ANALYSIS_FIELDS } from '@/lib/domain/mealAnalysis';
@@ -12,7 +11,7 @@ import { getUserId } from './accountStore';
 import { useToday } from './clockStore';
 import { useCouple } from './coupleScope';
 import { createAnalysisJob } from './mealAnalysisStore';
-import { useRecordList, type RecordList } from './recordList';
+import { useAutoPagination, useRecordList, type RecordList } from './recordList';
 import {
   createPhotoAttachment,
   createRecordPath,
@@ -50,10 +49,7 @@ function useMealsIncluding(date: CalendarDate): RecordList<Meal> {
     isCurrent ? 'todayMeals' : 'pastMeals',
   );
   // A day's totals need all of its meals.
-  const { hasMore, isFromServer, isLoadingMore, loadMore } = list;
-  useEffect(() => {
-    if (hasMore && isFromServer && !isLoadingMore) loadMore();
-  }, [hasMore, isFromServer, isLoadingMore, loadMore]);
+  useAutoPagination(list);
   return list;
 }
 

@@ -53,7 +53,6 @@ export function MealMenu({ meal, isOnPhoto }: { meal: Meal; isOnPhoto: boolean }
     <OptionsMenu
       label={`Options for ${meal.mealType}`}
       variant={isOnPhoto ? 'overlay' : 'secondary'}
-
       title={describeMeal(meal)}
       actions={listMealActions(meal)}
     />

@@ -29,7 +29,6 @@ export function PlaceOptions({ place }: { place: Place }) {
   return (
     <OptionsMenu
       label="Place options"
-
       title={place.name}
       actions={[
         {

@@ -66,7 +66,6 @@ export function AlbumToolbar({ trip, album, isOpaque, onAddPhotos }: AlbumToolba
       <OptionsMenu
         variant={variant}
         label="Trip options"
-
         title={trip.title}
         actions={[
           {

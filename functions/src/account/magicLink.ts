@@ -1,6 +1,6 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { randomBytes } from 'node:crypto';
 
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';

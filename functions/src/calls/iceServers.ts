@@ -1,5 +1,6 @@
-import { secondsInDay } from 'date-fns/constants';
 import { createHmac } from 'node:crypto';
+
+import { secondsInDay } from 'date-fns/constants';
 
 import type { IceServer } from '@/types/calls';
 import type { Instant } from '@/types/records';

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '@/components/shared/haptics';
 import { IconButton } from '@/components/shared/IconButton';
 import { PhotoSourceSheet } from '@/components/shared/PhotoSourceSheet';
 import { MAX_MESSAGE_LENGTH } from '@/lib/domain/chat';
-import { countCodePoints } from '@/lib/domain/text';
+import { countCodePoints, formatNumber } from '@/lib/domain/text';
 import { readDraft, saveDraft, sendPhotoMessage, sendTextMessage } from '@/lib/stores/chatStore';
 import { useTypingReporter } from '@/lib/stores/chatTyping';
 import { useCouple } from '@/lib/stores/coupleScope';
@@ -19,7 +19,7 @@ const MAX_PHOTO_SELECTION = 10;
 function LengthCounter({ length }: { length: number }) {
   if (length < MAX_MESSAGE_LENGTH * 0.9) return null;
   const isTooLong = length > MAX_MESSAGE_LENGTH;
-  const count = `${length.toLocaleString('en-US')} / ${MAX_MESSAGE_LENGTH.toLocaleString('en-US')}`;
+  const count = `${formatNumber(length)} / ${formatNumber(MAX_MESSAGE_LENGTH)}`;
   return (
     <AppText
       role={isTooLong ? 'alert' : undefined}

@@ -6,7 +6,7 @@ import { Icon } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Surface } from '@/components/shared/Surface';
 import { colors } from '@/constants/colors';
-import { formatCount } from '@/lib/domain/text';
+import { formatCount, formatNumber } from '@/lib/domain/text';
 import { calculateExportFraction, EXPORT_STAGES } from '@/lib/export/progress';
 import { useIsOnline } from '@/lib/stores/connectionStore';
 import type { ExportProgress, ExportStage } from '@/types/export';
@@ -23,7 +23,7 @@ function describeStage(stage: ExportStage, progress: ExportProgress): string {
   if (stage === 'album') return 'Month by month';
   const photos = formatCount(photoCount, 'photo');
   if (progress.stage !== 'photos') return photos;
-  return `${Math.round(stageFraction * photoCount).toLocaleString('en-US')} of ${photos}`;
+  return `${formatNumber(Math.round(stageFraction * photoCount))} of ${photos}`;
 }
 
 function StageRow({ stage, progress }: { stage: ExportStage; progress: ExportProgress }) {

@@ -17,6 +17,7 @@ import {
   scaleAmounts,
   type NutritionAmounts,
 } from '@/lib/domain/nutrition';
+import { formatNumber } from '@/lib/domain/text';
 import { correctMeal } from '@/lib/stores/mealStore';
 import type { Meal } from '@/types/meals';
 
@@ -65,7 +66,7 @@ export function CorrectionForm({ meal }: { meal: Meal }) {
         <Photo photo={meal.photoPath} alt="Meal photo" className="h-16 w-16 rounded-inner" />
         <AppText variant="secondary" color="textSecondary" className="flex-1">
           {analysis
-            ? `The estimate was ${analysis.kcal.toLocaleString('en-US')} kcal. Your numbers replace it for both of you.`
+            ? `The estimate was ${formatNumber(analysis.kcal)} kcal. Your numbers replace it for both of you.`
             : "A rough guess is fine. It counts toward your day's totals."}
         </AppText>
       </View>

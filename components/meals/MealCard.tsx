@@ -9,6 +9,7 @@ import { SyncStatus } from '@/components/shared/SyncStatus';
 import { ZoomablePhoto } from '@/components/shared/ZoomablePhoto';
 import { describeMeal, formatMealTime, mealTypeLabels } from '@/lib/domain/meals';
 import { getNutrition } from '@/lib/domain/nutrition';
+import { formatNumber } from '@/lib/domain/text';
 import { useAnalysisState } from '@/lib/stores/mealAnalysisStore';
 import { useSyncState } from '@/lib/stores/outboxStore';
 import type { Member } from '@/types/account';
@@ -73,7 +74,7 @@ function ResultCard({ meal, author, nutrition }: MealCardProps & { nutrition: Nu
             <Icon name="pencil" color="textTertiary" size={12} />
             <AppText variant="caption" color="textTertiary" className="flex-1">
               {meal.analysis
-                ? `Corrected from an estimate of ${meal.analysis.kcal.toLocaleString('en-US')} kcal`
+                ? `Corrected from an estimate of ${formatNumber(meal.analysis.kcal)} kcal`
                 : 'Entered by hand'}
             </AppText>
           </View>

@@ -10,6 +10,7 @@ import {
   type Macro,
   type NutritionAmounts,
 } from '@/lib/domain/nutrition';
+import { formatNumber } from '@/lib/domain/text';
 
 /** Below this window width, at the default text size, grams go under their label. */
 const MIN_INLINE_WIDTH = 360;
@@ -23,7 +24,7 @@ export const macroColors: Record<Macro, ColorName> = {
 export function CalorieFigure({ kcal }: { kcal: number }) {
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1">
-      <AppText variant="statistic">{kcal.toLocaleString('en-US')}</AppText>
+      <AppText variant="statistic">{formatNumber(kcal)}</AppText>
       <AppText variant="caption" color="textSecondary">
         kcal
       </AppText>

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/types/records';
 
 import { parseDecimal } from './decimal';
 import { UserFacingError } from './errors';
-import { countCodePoints } from './text';
+import { countCodePoints, formatNumber } from './text';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -23,7 +23,7 @@ function createTextSchema(maxLength: number) {
     .trim()
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      `Keep it to ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+      `Keep it to ${formatNumber(maxLength)} characters or fewer.`,
     );
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Meal, Nutrition } from '@/types/meals';
 
 import { createTypedNumberSchema } from './fieldSchemas';
-import { countCodePoints } from './text';
+import { countCodePoints, formatNumber } from './text';
 
 export const MAX_DISH_COUNT = 8;
 export const MAX_DISH_LENGTH = 60;
@@ -65,7 +65,7 @@ function createAmountSchema(example: string, maximum: number, unit: string) {
     .pipe(createTypedNumberSchema(example))
     .refine(
       (amount) => amount === null || (amount >= 0 && amount <= maximum),
-      `Enter 0 to ${maximum.toLocaleString('en-US')} ${unit}.`,
+      `Enter 0 to ${formatNumber(maximum)} ${unit}.`,
     )
     .transform((amount) => (amount === null ? null : Math.abs(Math.round(amount))));
 }

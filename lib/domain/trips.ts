@@ -10,6 +10,7 @@ import {
   createRequiredTextSchema,
   MAX_NOTE_LENGTH,
 } from './fieldSchemas';
+import { formatNumber } from './text';
 
 export const MAX_TRIP_TITLE_LENGTH = 60;
 
@@ -76,7 +77,7 @@ export function formatTripDates({ startDate, endDate }: TripDates): string {
 export function formatTripCountdown(trip: TripDates, today: CalendarDate): string | null {
   if (trip.endDate < today) return null;
   const daysUntilStart = countDaysBetween(today, trip.startDate);
-  if (daysUntilStart > 1) return `In ${daysUntilStart.toLocaleString('en-US')} days`;
+  if (daysUntilStart > 1) return `In ${formatNumber(daysUntilStart)} days`;
   if (daysUntilStart === 1) return 'Tomorrow';
   const dayCount = countTripDays(trip);
   return dayCount === 1 ? 'Today' : `Day ${getTripDayNumber(trip, today)} of ${dayCount}`;

@@ -1,5 +1,6 @@
 import { formatCalendarDate } from '@/lib/domain/calendar';
 import { groupByKey } from '@/lib/domain/grouping';
+import { formatNumber } from '@/lib/domain/text';
 import { fetchPages } from '@/lib/firestore/fetchPages';
 import type { RecordQuery } from '@/types/database';
 import type { CalendarDate, StoredRecord } from '@/types/records';
@@ -26,7 +27,7 @@ function renderMonthLinks(links: PageLink[]): HtmlValue {
   return [...groupByKey(links, ({ group }) => group.slice(0, 4))].map(([year, yearLinks]) => {
     const buttons = [...groupByKey(yearLinks, ({ group }) => group)].map(([month, pages]) => {
       const recordCount = pages.reduce((sum, page) => sum + page.recordCount, 0);
-      return markup`<a class="button" href="${pages[0]?.file}">${formatCalendarDate(`${month}-01`, 'MMM')} <small>${recordCount.toLocaleString('en-US')}</small></a>`;
+      return markup`<a class="button" href="${pages[0]?.file}">${formatCalendarDate(`${month}-01`, 'MMM')} <small>${formatNumber(recordCount)}</small></a>`;
     });
     return markup`<h3 class="label">${year}</h3><div class="row">${buttons}</div>`;
   });

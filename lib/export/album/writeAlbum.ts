@@ -1,6 +1,6 @@
 import { formatCalendarDate, toCalendarDate } from '@/lib/domain/calendar';
 import { calculateDayCount } from '@/lib/domain/dayCount';
-import { formatCount } from '@/lib/domain/text';
+import { formatCount, formatNumber } from '@/lib/domain/text';
 
 import type { ExportContext } from '../context';
 import type { RecordCounts } from '../writeRecords';
@@ -35,7 +35,7 @@ function renderCover(context: ExportContext): Html {
 }
 
 function renderTotal(count: number, noun: string): Html {
-  return markup`<p class="statistic">${count.toLocaleString('en-US')}</p><span class="muted">${count === 1 ? noun : `${noun}s`}</span>`;
+  return markup`<p class="statistic">${formatNumber(count)}</p><span class="muted">${count === 1 ? noun : `${noun}s`}</span>`;
 }
 
 function renderPhotoTotal({ photos }: ExportContext): Html {

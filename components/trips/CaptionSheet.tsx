@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { BottomSheet } from '@/components/shared/BottomSheet';
+import { confirmDiscard } from '@/components/shared/confirmDiscard';
 import { TextField } from '@/components/shared/form/TextField';
 import { useSubmit } from '@/components/shared/form/useSubmit';
 import { parseUserInput } from '@/lib/domain/fieldSchemas';
 import { captionSchema, MAX_CAPTION_LENGTH } from '@/lib/domain/tripAlbum';
-import { getServices } from '@/lib/services/registry';
 import { saveCaption } from '@/lib/stores/tripPhotoStore';
 import type { TripPhoto } from '@/types/trips';
 
@@ -22,12 +22,9 @@ export function CaptionSheet({ photo, onClose }: { photo: TripPhoto; onClose(): 
   async function confirmClose() {
     const canClose =
       !isChanged ||
-      (await getServices().requestConfirmation({
+      (await confirmDiscard({
         title: 'Discard this caption?',
         message: "It hasn't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
       }));
     if (canClose) onClose();
   }

@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { ColorName } from '@/constants/colors';
-import { getServices } from '@/lib/services/registry';
 
 import { ActionButton } from '../ActionButton';
+import { confirmDiscard } from '../confirmDiscard';
 import { navigateBack } from '../navigateBack';
 import { ErrorNotice } from '../Notice';
 import { Screen } from '../Screen';
@@ -31,12 +31,9 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 function useDiscardConfirmation(isEnabled: boolean) {
   const navigation = useNavigation();
   usePreventRemove(isEnabled, async ({ data }) => {
-    const isConfirmed = await getServices().requestConfirmation({
+    const isConfirmed = await confirmDiscard({
       title: 'Discard your changes?',
       message: "What you entered hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });

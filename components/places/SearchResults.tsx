@@ -6,7 +6,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { SummaryRow } from '@/components/shared/SummaryRow';
 import { Surface } from '@/components/shared/Surface';
-import { calculateDistanceMeters, formatMeters } from '@/lib/domain/coordinates';
+import { calculateDistanceMeters, formatMeters } from '@/lib/domain/distance';
 import { findDuplicatePlace } from '@/lib/domain/places';
 import { useIsOnline } from '@/lib/stores/connectionStore';
 import { useFetchedValue } from '@/lib/stores/fetchedValue';

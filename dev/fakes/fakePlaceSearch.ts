@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '@/lib/domain/coordinates';
+import { calculateDistanceMeters } from '@/lib/domain/distance';
 import { normalizeSearchText } from '@/lib/domain/places';
 import type { Coordinates, PlaceDetails, PlaceSearch } from '@/types/places';
 

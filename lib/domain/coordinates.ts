@@ -1,4 +1,4 @@
-// Coordinates as people type and paste them, and the distance between two of them.
+// Coordinates as people type and paste them.
 import { z } from 'zod';
 
 import type { Coordinates } from '@/types/places';
@@ -11,8 +11,6 @@ const axes = {
   lat: { name: 'latitude', limit: 90, hemispheres: 'NS', example: '37.5665' },
   lng: { name: 'longitude', limit: 180, hemispheres: 'EW', example: '126.978' },
 } as const;
-
-const EARTH_RADIUS_METERS = 6_371_000;
 
 /** `37.5°`, `37.5 N` or `37°33'59.4"N`, in the form that `normalizeAngle` gives. */
 const ANGLE_PATTERN = /^([+-]?)([\d.,]+) ?(?:° ?(?:([\d.,]+) ?' ?(?:([\d.,]+) ?" ?)?)?)?([NSEW]?)$/;
@@ -96,21 +94,3 @@ export const typedCoordinatesSchema = z.object({
   lat: createCoordinateSchema('lat'),
   lng: createCoordinateSchema('lng'),
 });
-
-/** The great-circle distance, by the haversine formula. */
-export function calculateDistanceMeters(first: Coordinates, second: Coordinates): number {
-  const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
-  const haversine =
-    Math.sin(toRadians(second.lat - first.lat) / 2) ** 2 +
-    Math.cos(toRadians(first.lat)) *
-      Math.cos(toRadians(second.lat)) *
-      Math.sin(toRadians(second.lng - first.lng) / 2) ** 2;
-  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
-}
-
-/** Returns `80 m`, `1.2 km` or `340 km`. */
-export function formatMeters(meters: number): string {
-  if (meters < 995) return `${Math.round(meters / 10) * 10} m`;
-  const maximumFractionDigits = meters < 10_000 ? 1 : 0;
-  return `${(meters / 1000).toLocaleString('en-US', { maximumFractionDigits })} km`;
-}

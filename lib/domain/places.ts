@@ -2,12 +2,8 @@ import { z } from 'zod';
 
 import type { Place, PlaceDetails, PlaceStatus, VisitSummary } from '@/types/places';
 
-import {
-  calculateDistanceMeters,
-  formatCoordinates,
-  parseCoordinatePair,
-  typedCoordinatesSchema,
-} from './coordinates';
+import { formatCoordinates, parseCoordinatePair, typedCoordinatesSchema } from './coordinates';
+import { calculateDistanceMeters } from './distance';
 import { createOptionalTextSchema, createRequiredTextSchema } from './fieldSchemas';
 import { placeGradeLabels } from './placeGrade';
 import { sortVisits } from './placeVisits';

@@ -19,7 +19,8 @@ export function TimeZoneObserver() {
 
   useEffect(() => {
     if (!areTabsFocused || !isForeground || isInCall) return;
-    if (getDeviceTimeZone() !== launchTimeZone) void reloadAppAsync('The time zone changed');
+    if (getDeviceTimeZone() === launchTimeZone) return;
+    reloadAppAsync('The time zone changed').catch(console.warn);
   }, [areTabsFocused, isForeground, isInCall]);
 
   return null;

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { Notice } from '@/components/shared/Notice';
 import { formatCount } from '@/lib/domain/text';
 import { useUnsentRecordCount } from '@/lib/stores/unsentRecords';
@@ -12,7 +10,6 @@ export function UnsentChangesNotice({ coupleId }: { coupleId: string }) {
       icon="time-outline"
       color="meals"
       message={`${formatCount(unsentCount, 'change')} not sent yet. An export includes only what has been sent.`}
-      onPress={() => router.push('/unsent')}
     />
   );
 }

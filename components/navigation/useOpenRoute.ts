@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
 
 /** The routes of notifications and banners that are not inside a tab. */
-const ROUTES_ABOVE_TABS = ['/call', '/unsent'];
+const ROUTES_ABOVE_TABS = ['/call', '/unsent', '/settings'];
 
 /** Returns a function that opens a notification's or banner's route from any screen. */
 export function useOpenRoute(): (route: string) => void {
@@ -9,7 +9,8 @@ export function useOpenRoute(): (route: string) => void {
   return (route) => {
     const areTabsCovered = rootSegment !== '(tabs)' && router.canDismiss();
     // From above the tabs, `navigate` would push a second set of tabs with its own observers.
-    if (areTabsCovered && !ROUTES_ABOVE_TABS.includes(route)) router.dismissTo(route);
+    if (areTabsCovered && !ROUTES_ABOVE_TABS.some((prefix) => route.startsWith(prefix)))
+      router.dismissTo(route);
     else router.navigate(route);
   };
 }

@@ -14,15 +14,19 @@ import { isRecentSignIn, signInSchema } from '@/lib/domain/account';
 import { getServices } from '@/lib/services/registry';
 import { requestMagicLink } from '@/lib/stores/authActions';
 import { useClockStore } from '@/lib/stores/clockStore';
+import { hasExport } from '@/lib/stores/exportStore';
 import { showToast } from '@/lib/stores/feedbackStore';
 import { deleteAccount } from '@/lib/stores/settingsActions';
 
 import { useSignInDetails } from './useSignInDetails';
 
 async function confirmAccountDeletion(password: string | null): Promise<void> {
+  const exportWarning = hasExport()
+    ? ' Your export is removed from this phone too, so save it first.'
+    : '';
   const isConfirmed = await getServices().requestConfirmation({
     title: 'Delete your account?',
-    message: "Your account and everything you added will be erased. This can't be undone.",
+    message: `Your account and everything you added will be erased. This can't be undone.${exportWarning}`,
     confirmLabel: 'Delete forever',
     isDestructive: true,
   });

@@ -39,6 +39,14 @@ function isMadeObsolete(
   return photo !== undefined && operation.queue === 'photos' && operation.photoPath !== photo.path;
 }
 
+/** A refused update would otherwise keep showing over a later one that sets the same fields. */
+function isSupersededFailure({ recordPath, status, operation }: OutboxItem, change: RecordChange) {
+  if (recordPath !== change.path || status !== 'failed' || operation.queue !== 'records')
+    return false;
+  if (change.kind !== 'update' || operation.change.kind !== 'update') return false;
+  return Object.keys(operation.change.fields).every((field) => field in change.fields);
+}
+
 export async function enqueueChange(
   { outbox, fileStore, userId }: WriteContext,
   change: RecordChange,
@@ -53,6 +61,8 @@ export async function enqueueChange(
     requests.push({ ...target, operation: { queue: 'photos', photoPath: photo.path } });
   }
   if (job) requests.push({ ...target, operation: { queue: 'jobs', callable: job } });
+  // With a photo, the change may still need the upload that waits for the refused update.
+  if (!photo) await outbox.discard((item) => isSupersededFailure(item, change));
   await outbox.enqueue(userId, requests);
   await outbox.discard((item) => isMadeObsolete(item, change, photo));
 }

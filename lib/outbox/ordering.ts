@@ -7,13 +7,14 @@ export function isCreate({ operation }: OutboxItem): boolean {
 }
 
 /**
- * A record change needs the create of its record and of its parent. A photo or job needs
- * everything that was queued earlier for its record.
+ * A record change needs the create of its record and of its parent. A photo needs the earlier
+ * changes of its record, but not a photo that it replaces. A job needs both.
  */
 export function dependsOn(item: OutboxItem, other: OutboxItem): boolean {
   if (other.sequence >= item.sequence || other.status === 'sent') return false;
   const isSameRecord = other.recordPath === item.recordPath;
-  if (item.operation.queue !== 'records') return isSameRecord;
+  if (item.operation.queue === 'jobs') return isSameRecord;
+  if (item.operation.queue === 'photos') return isSameRecord && other.operation.queue === 'records';
   return isCreate(other) && (isSameRecord || other.recordPath === item.parentPath);
 }
 

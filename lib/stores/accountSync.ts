@@ -60,6 +60,9 @@ function observeAccount(userId: string): Unsubscribe {
     // A former couple's records must not stay on the phone beyond their purge.
     if (previousUser?.coupleId && previousUser.coupleId !== coupleId) {
       clearCachedRecords(previousUser.coupleId);
+    } else if (previousUser && previousUser.coupleId !== coupleId) {
+      // The lists of an archive that has just been restored have no launch cache.
+      resetRecordLists();
     }
     setAccount(coupleId ? { user } : { user, couple: null });
     if (coupleId !== observedCoupleId) {

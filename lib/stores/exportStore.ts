@@ -67,6 +67,11 @@ export function useExportedCouple(coupleId: string): FetchedValue<Couple | null>
   return isLinked ? { ...fetched, status: 'ready', value: linkedCouple } : fetched;
 }
 
+/** Whether an export is running, or has a file on the phone. */
+export function hasExport(): boolean {
+  return ['running', 'ready'].includes(useExportStore.getState().state.status);
+}
+
 /** Stops a running export, and deletes the export file. */
 export function discardExport(): Promise<void> {
   abortController?.abort();

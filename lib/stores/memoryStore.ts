@@ -54,7 +54,7 @@ export function useTripMemories(trip: Trip, extent: 'preview' | 'complete') {
 
   const placeIds = listPlaceIds(visits.records);
   const { value: placeNames } = useFetchedValue(
-    placeIds.join(),
+    `${trip.coupleId}/${placeIds.join()}`,
     () => fetchPlaceNames(getServices().database, trip.coupleId, placeIds),
     'tripPlaceNames',
   );

@@ -46,6 +46,8 @@ export function preparePickedPhoto(photo: PickedPhoto): Promise<PreparedPhoto> {
 export function usePhotoUrl(photoPath: string | null, size: 'thumbnail' | 'full'): string | null {
   const mediaPath = photoPath && (size === 'full' ? photoPath : getThumbnailPath(photoPath));
   const [loaded, setLoaded] = useState<{ mediaPath: string; url: string }>();
+  // The cached file may be gone by the time that its path is asked for again.
+  if (loaded && loaded.mediaPath !== mediaPath) setLoaded(undefined);
   const isOnline = useIsOnline();
   // An upload moves the file from the outbox to the cache, which changes its URL.
   const isInOutbox = useOutboxItems((items) =>

@@ -84,7 +84,7 @@ test("a partner's time zone that this phone does not know leaves Home working", 
 test('a new time zone reloads the app once the open form has closed', async () => {
   await renderApp('/workouts');
   await pressControl('Add workout');
-  const reloadApp = jest.spyOn(globalThis.expo, 'reloadAppAsync');
+  const reloadApp = jest.spyOn(globalThis.expo, 'reloadAppAsync').mockResolvedValue(undefined);
   const resolvedOptions = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
   resolvedOptions.mockReturnValue({ timeZone: 'Pacific/Chatham' });
   await flushUpdates();

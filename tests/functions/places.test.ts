@@ -157,3 +157,17 @@ describe('deletePlace', () => {
     await expect(deletePlaceAs(outsider)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 });
+
+test('a visit that confirms the grade keeps the date of the grade', async () => {
+  const guide = await seedGuide();
+  await guide.verifyPlace(guide.first, 5, { daysAgo: 9 });
+  await guide.verifyPlace(guide.second, 5, { daysAgo: 9 });
+  await guide.waitForPlace({ grade: 'three' });
+
+  await guide.verifyPlace(guide.first, 5);
+
+  await guide.waitForPlace({
+    latestVisits: { [guide.first.id]: { visitedOn: guide.today } },
+    gradedOn: addCalendarDays(guide.today, -9),
+  });
+});

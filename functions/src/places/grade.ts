@@ -15,7 +15,7 @@ export function queryVerifications(coupleId: string, placeId: string) {
 }
 
 /**
- * Reads the latest verification by `userId` and regrades the place with it. The result depends on
+ * Reads the latest verification by `userId` and regrades the place with it. The grade depends on
  * the stored records alone, so events may repeat or arrive in any order. It also runs for an
  * unlinked couple, where an account deletion removes verifications.
  */
@@ -34,6 +34,16 @@ export function recomputeGrade(coupleId: string, placeId: string, userId: string
     const latestVisits = { ...place.latestVisits };
     if (latestVerification) latestVisits[userId] = toVisitSummary(latestVerification);
     else delete latestVisits[userId];
-    transaction.update(getDocument(place.documentPath), deriveGradeFields(latestVisits));
+    const fields = deriveGradeFields(latestVisits);
+    // A later visit that confirms the grade does not make it a new one.
+    if (
+      fields.grade === place.grade &&
+      place.gradedOn &&
+      fields.gradedOn &&
+      place.gradedOn < fields.gradedOn
+    ) {
+      fields.gradedOn = place.gradedOn;
+    }
+    transaction.update(getDocument(place.documentPath), fields);
   });
 }

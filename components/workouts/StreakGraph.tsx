@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -10,7 +11,13 @@ import { useCouple } from '@/lib/stores/coupleScope';
 import { useStreak, useWorkouts } from '@/lib/stores/workoutStore';
 
 /** A counted day is one solid bar; any other day is two separate halves. */
-function DayBar({ hasMine, hasPartners }: { hasMine: boolean; hasPartners: boolean }) {
+const DayBar = memo(function DayBar({
+  hasMine,
+  hasPartners,
+}: {
+  hasMine: boolean;
+  hasPartners: boolean;
+}) {
   const isCounted = hasMine && hasPartners;
   return (
     <View
@@ -20,7 +27,7 @@ function DayBar({ hasMine, hasPartners }: { hasMine: boolean; hasPartners: boole
       <View className={`flex-1 ${hasPartners ? 'bg-partner' : 'bg-borderDefault'}`} />
     </View>
   );
-}
+});
 
 export function StreakGraph() {
   const { me, partner } = useCouple();

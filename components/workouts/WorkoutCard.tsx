@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -17,7 +18,7 @@ import { workoutIcons } from './workoutIcons';
 interface WorkoutCardProps {
   workout: Workout;
   author: Member;
-  cheers: Cheer[];
+  cheers?: Cheer[];
   onCheer(workout: Workout): void;
 }
 
@@ -28,7 +29,12 @@ function summarizeCheers(cheers: Cheer[]): string {
   return `${emoji} ${text}`.trim();
 }
 
-export function WorkoutCard({ workout, author, cheers, onCheer }: WorkoutCardProps) {
+export const WorkoutCard = memo(function WorkoutCard({
+  workout,
+  author,
+  cheers = [],
+  onCheer,
+}: WorkoutCardProps) {
   const { id, type, durationMin, distanceKm, note, photoPath } = workout;
   const isMine = author.role === 'me';
   const cheerSummary = summarizeCheers(cheers);
@@ -76,4 +82,4 @@ export function WorkoutCard({ workout, author, cheers, onCheer }: WorkoutCardPro
       {ownRecord && <SyncStatus recordPath={ownRecord.documentPath} />}
     </Surface>
   );
-}
+});

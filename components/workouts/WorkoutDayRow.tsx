@@ -66,7 +66,7 @@ export function WorkoutDayRow({
         key={workout.id}
         workout={workout}
         author={author}
-        cheers={cheersByWorkout.get(workout.id) ?? []}
+        cheers={cheersByWorkout.get(workout.id)}
         onCheer={onCheer}
       />
     ));

@@ -5,6 +5,8 @@ export interface DatabaseUsage {
   listenerCount: number;
   /** As Firestore bills them: each new or changed document, and one for an empty result. */
   documentReadCount: number;
+  /** Fetches in flight, and listeners that have had no result yet. */
+  pendingReadCount: number;
   writeCount: number;
   callNames: string[];
   fetchedPaths: string[];
@@ -14,49 +16,58 @@ export function measureDatabase(database: Database): Database {
   const usage: DatabaseUsage = {
     listenerCount: 0,
     documentReadCount: 0,
+    pendingReadCount: 0,
     writeCount: 0,
     callNames: [],
     fetchedPaths: [],
   };
   Object.assign(globalThis, { databaseUsage: usage });
 
-  function countListener(unsubscribe: Unsubscribe): Unsubscribe {
-    usage.listenerCount += 1;
-    return () => {
-      usage.listenerCount -= 1;
-      unsubscribe();
-    };
-  }
-
-  function countReads<T>(observer: Observer<T>): Observer<T> {
+  function measureListener<T>(
+    subscribe: (observer: Observer<T>) => Unsubscribe,
+    observer: Observer<T>,
+  ): Unsubscribe {
     let previousRecords: Set<unknown> | undefined;
-    return {
+    usage.listenerCount += 1;
+    usage.pendingReadCount += 1;
+    const unsubscribe = subscribe({
       ...observer,
       onValue(value) {
         const records: unknown[] = Array.isArray(value) ? value : [value];
         const changedCount = records.filter((record) => !previousRecords?.has(record)).length;
         usage.documentReadCount += previousRecords ? changedCount : Math.max(1, changedCount);
+        if (!previousRecords) usage.pendingReadCount -= 1;
         previousRecords = new Set(records);
         observer.onValue(value);
       },
+    });
+    return () => {
+      usage.listenerCount -= 1;
+      if (!previousRecords) usage.pendingReadCount -= 1;
+      unsubscribe();
     };
+  }
+
+  function measureFetch<T>(request: Promise<T>): Promise<T> {
+    usage.pendingReadCount += 1;
+    return request.finally(() => (usage.pendingReadCount -= 1));
   }
 
   return {
     ...database,
     observeQuery: (query, observer) =>
-      countListener(database.observeQuery(query, countReads(observer))),
+      measureListener((measured) => database.observeQuery(query, measured), observer),
     observeDocument: (path, observer) =>
-      countListener(database.observeDocument(path, countReads(observer))),
+      measureListener((measured) => database.observeDocument(path, measured), observer),
     async fetchQuery(query) {
-      const records = await database.fetchQuery(query);
+      const records = await measureFetch(database.fetchQuery(query));
       usage.documentReadCount += Math.max(1, records.length);
       return records;
     },
     fetchDocument(path) {
       usage.documentReadCount += 1;
       usage.fetchedPaths.push(path);
-      return database.fetchDocument(path);
+      return measureFetch(database.fetchDocument(path));
     },
     write(change) {
       usage.writeCount += 1;

@@ -62,20 +62,17 @@ test('a restore that races the purge gets all of the records or a new couple', a
   expect(await countRecords(coupleId, 'messages')).toBe(couple.id === coupleId ? 1 : 0);
 });
 
-test.each(['magicLinks', 'rateLimits', 'pushReceipts'])(
-  'the daily purge clears only expired %s',
-  async (name) => {
-    const [expired, current] = await Promise.all(
-      [-1, 1].map((dayCount) =>
-        getFirestore()
-          .collection(name)
-          .add({ expiresAt: new Date(Date.now() + dayCount * DAY_MS) }),
-      ),
-    );
-    await purgeExpiredData();
-    expect([(await expired.get()).exists, (await current.get()).exists]).toEqual([false, true]);
-  },
-);
+test.each(['magicLinks', 'rateLimits'])('the daily purge clears only expired %s', async (name) => {
+  const [expired, current] = await Promise.all(
+    [-1, 1].map((dayCount) =>
+      getFirestore()
+        .collection(name)
+        .add({ expiresAt: new Date(Date.now() + dayCount * DAY_MS) }),
+    ),
+  );
+  await purgeExpiredData();
+  expect([(await expired.get()).exists, (await current.get()).exists]).toEqual([false, true]);
+});
 
 test('the daily purge finishes an interrupted deletion', async () => {
   const user = await seedUser();

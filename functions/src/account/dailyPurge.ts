@@ -6,7 +6,8 @@ import { eraseAccount } from './deletion';
 import { forEachDocument } from './forEachDocument';
 import { purgeCouple } from './purge';
 
-const EXPIRING_COLLECTIONS = ['magicLinks', 'rateLimits', 'pushReceipts'];
+/** Push receipts are too many for one run; a TTL policy in firestore.indexes.json deletes them. */
+const EXPIRING_COLLECTIONS = ['magicLinks', 'rateLimits'];
 
 /** Deletes expired archives and short-lived records, and finishes interrupted account deletions. */
 export async function purgeExpiredData(): Promise<void> {
